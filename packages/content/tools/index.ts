@@ -1,0 +1,1 @@
+export { buildPacks, listImageIds } from './packs';
