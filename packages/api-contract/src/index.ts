@@ -1,0 +1,5 @@
+export * from './account';
+export * from './billing';
+export * from './errors';
+export * from './packs';
+export * from './paths';
