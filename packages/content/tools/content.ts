@@ -41,10 +41,16 @@ export interface Content {
   languages: Language[];
 }
 
-export const LANGUAGE_FILE_NAME = 'language.json';
+type EnglishContent = Omit<Content, 'languages'>;
+
+const LANGUAGE_FILE_NAME = 'language.json';
+
+export function readContent(dataDirectory = DATA_DIRECTORY): Content {
+  return { ...readEnglishContent(dataDirectory), languages: readLanguages(dataDirectory) };
+}
 
 /** A missing collection reads as empty, and is reported by the count checks. */
-export function readContent(dataDirectory = DATA_DIRECTORY): Content {
+export function readEnglishContent(dataDirectory = DATA_DIRECTORY): EnglishContent {
   const englishDirectory = path.join(dataDirectory, 'en');
   return {
     metadata: readJson(path.join(englishDirectory, 'pack.json')),
@@ -56,11 +62,10 @@ export function readContent(dataDirectory = DATA_DIRECTORY): Content {
     images: readJson(path.join(englishDirectory, 'images.json'), []),
     svgByImageId: readSvgs(path.join(dataDirectory, 'images')),
     games: readGames(path.join(englishDirectory, 'games')),
-    languages: readLanguages(dataDirectory),
   };
 }
 
-export function listTranslatableItems(content: Content): TranslatableItem[] {
+export function listTranslatableItems(content: EnglishContent): TranslatableItem[] {
   const gameItems = Object.values(content.games).flat();
   return [...content.questions, ...content.chapters, ...content.images, ...gameItems];
 }
