@@ -40,7 +40,7 @@ export function checkSchemas(content: Content): Fault[] {
 }
 
 /** An item without an `id` is named by `collectionName` and its index. */
-export function checkItems(collectionName: string, items: object[], schema: z.ZodType): Fault[] {
+function checkItems(collectionName: string, items: object[], schema: z.ZodType): Fault[] {
   return items.flatMap((item, index) => {
     const itemId = 'id' in item ? `${collectionName}/${item.id}` : `${collectionName}[${index}]`;
     const issues = schema.safeParse(item).error?.issues ?? [];
