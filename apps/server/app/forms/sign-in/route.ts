@@ -1,0 +1,5 @@
+import { submitSignIn } from '@/auth/forms';
+import { createFormRoute } from '@/http/formRoute';
+import { PAGE_PATHS } from '@/http/pages';
+
+export const POST = createFormRoute(PAGE_PATHS.signIn, submitSignIn);

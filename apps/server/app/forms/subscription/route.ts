@@ -1,0 +1,5 @@
+import { submitRenewalChange } from '@/billing/management';
+import { createFormRoute } from '@/http/formRoute';
+import { PAGE_PATHS } from '@/http/pages';
+
+export const POST = createFormRoute(PAGE_PATHS.subscription, submitRenewalChange);

@@ -1,0 +1,51 @@
+import { ApiError } from '../http/apiError';
+import { describeError } from '../runtime/logging';
+import { getServices } from '../runtime/services';
+import {
+  postSignedMessage,
+  providerCheckoutResponseSchema,
+  type CheckoutCommand,
+  type ProviderCommand,
+} from './protocol';
+
+export function getProviderConfig(): { url: string; secret: string } {
+  const { PAYMENT_PROVIDER_URL: url, PAYMENT_PROVIDER_SECRET: secret } = getServices().config;
+  if (!url || !secret)
+    throw new ApiError('purchases_unavailable', 'No payment provider is configured');
+  return { url, secret };
+}
+
+function reportProviderFailure({ type, purchaseId }: ProviderCommand, reason: string): ApiError {
+  getServices().logger.error({ type, purchaseId, reason }, 'Payment provider command failed');
+  return new ApiError('provider_failed', `The payment provider did not complete "${type}"`);
+}
+
+async function sendCommand(command: ProviderCommand): Promise<Response> {
+  const { url, secret } = getProviderConfig();
+  const response = await postSignedMessage(url, secret, command).catch((error: unknown) => {
+    throw reportProviderFailure(command, describeError(error).reason);
+  });
+  if (response.ok) return response;
+  if (command.type === 'checkout' && response.status === 409) {
+    throw new ApiError('payment_pending', 'An earlier payment awaits confirmation');
+  }
+  throw reportProviderFailure(command, `HTTP status ${response.status}`);
+}
+
+/** Returns the URL of the provider's payment page. */
+export async function requestPaymentPage(command: CheckoutCommand): Promise<string> {
+  const response = await sendCommand(command);
+  try {
+    return providerCheckoutResponseSchema.parse(await response.json()).url;
+  } catch {
+    throw reportProviderFailure(command, 'The response has no valid url');
+  }
+}
+
+/** The stored purchase changes only when the provider's event arrives. */
+export async function requestRenewalChange(
+  type: 'cancel' | 'resume',
+  purchaseId: string,
+): Promise<void> {
+  await sendCommand({ type, purchaseId });
+}
