@@ -11,8 +11,13 @@ const oauthServer = new OAuth2Server({
   authorizationCodeLifetime: 5 * 60,
   accessTokenLifetime: ACCESS_TOKEN_LIFETIME_SECONDS,
   refreshTokenLifetime: SESSION_LIFETIME_SECONDS,
-  // The app is a public client and has no secret.
-  requireClientAuthentication: { authorization_code: false, refresh_token: false },
+  // The app is a public client and has no secret. Its `grants` list decides what it may use.
+  requireClientAuthentication: {
+    authorization_code: false,
+    refresh_token: false,
+    password: false,
+    client_credentials: false,
+  },
 });
 
 function createOAuthError(error: string, description: string, status = 400): Response {

@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
+import type { QueryRunner } from '../db/client';
 import { purchases, sessions, type Purchase } from '../db/schema';
 import { getServices } from '../runtime/services';
 import { isRenewing } from './entitlement';
@@ -17,16 +18,23 @@ export async function listPurchases(userId: string): Promise<Purchase[]> {
   return database.select().from(purchases).where(eq(purchases.userId, userId));
 }
 
-/** Checks the session and reads its user's purchases in one query. Undefined if it has ended. */
-export async function findSessionPurchases(
+/** Checks the session and reads its user's purchases in one query. */
+export function buildSessionPurchasesQuery(
+  runner: QueryRunner,
   sessionId: string,
-): Promise<{ userId: string; purchases: Purchase[] } | undefined> {
-  const { database } = getServices();
-  const rows = await database
+): SQLWrapper & PromiseLike<{ userId: string; purchase: Purchase | null }[]> {
+  return runner
     .select({ userId: sessions.userId, purchase: purchases })
     .from(sessions)
     .leftJoin(purchases, eq(purchases.userId, sessions.userId))
     .where(eq(sessions.id, sessionId));
+}
+
+/** Returns undefined if the session has ended. */
+export async function findSessionPurchases(
+  sessionId: string,
+): Promise<{ userId: string; purchases: Purchase[] } | undefined> {
+  const rows = await buildSessionPurchasesQuery(getServices().database, sessionId);
   return (
     rows[0] && { userId: rows[0].userId, purchases: rows.flatMap((row) => row.purchase ?? []) }
   );

@@ -1,0 +1,1 @@
+export { ensureServerBuild as setup } from '../../dev/build';
