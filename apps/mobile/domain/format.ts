@@ -1,0 +1,37 @@
+import { format } from 'date-fns/format';
+
+/** Formats 1694 as "28:14". */
+export function formatDuration(totalSeconds: number): string {
+  const seconds = String(totalSeconds % 60).padStart(2, '0');
+  return `${Math.floor(totalSeconds / 60)}:${seconds}`;
+}
+
+const numberFormat = new Intl.NumberFormat('en-GB');
+
+export function formatNumber(value: number): string {
+  return numberFormat.format(value);
+}
+
+/** Formats (1, "day") as "1 day" and (2, "day") as "2 days". `noun` must have a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** Formats 0.794 as "79%". */
+export function formatPercent(fraction: number): string {
+  return `${Math.round(fraction * 100)}%`;
+}
+
+/** Formats as "Tue 19 Jan". */
+export function formatShortDate(date: Date | number): string {
+  return format(date, 'EEE d MMM');
+}
+
+/** Formats as "19 January 2027". */
+export function formatLongDate(date: Date | number): string {
+  return format(date, 'd MMMM yyyy');
+}
+
+export function formatPrice(priceMinor: number, currency: string): string {
+  return new Intl.NumberFormat('en-GB', { style: 'currency', currency }).format(priceMinor / 100);
+}
