@@ -1,0 +1,26 @@
+import * as Haptics from 'expo-haptics';
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+export type ToastType = 'success' | 'error' | 'info';
+
+/** Haptic calls reject on a device with no vibration motor. */
+function ignoreRejection(): void {}
+
+export function playTapHaptic(): void {
+  Haptics.selectionAsync().catch(ignoreRejection);
+}
+
+export function playResultHaptic(isSuccess: boolean): void {
+  const { Success, Error: Failure } = Haptics.NotificationFeedbackType;
+  Haptics.notificationAsync(isSuccess ? Success : Failure).catch(ignoreRejection);
+}
+
+export function announceText(text: string): void {
+  AccessibilityInfo.announceForAccessibility(text);
+}
+
+export function showToast(type: ToastType, text: string): void {
+  Toast.show({ type, text1: text });
+  announceText(text);
+}

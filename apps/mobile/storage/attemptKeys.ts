@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import type { Attempt } from '@/domain/attempt';
+import type { MockTimer } from '@/domain/mockExam';
+import type { StorageKey } from './storageKey';
+
+export const attemptSchema: z.ZodType<Attempt> = z.object({
+  id: z.string(),
+  mode: z.enum(['practice', 'mock']),
+  title: z.string(),
+  mockExamId: z.string().nullable(),
+  topicId: z.int().nullable(),
+  startedAt: z.number(),
+  submittedAt: z.number().nullable(),
+  durationSec: z.number(),
+  score: z.int(),
+  total: z.int(),
+  passed: z.boolean().nullable(),
+  state: z.enum(['inProgress', 'submitted', 'expired', 'abandoned']),
+  answers: z.array(
+    z.object({
+      questionId: z.string(),
+      chosenIndex: z.int().nullable(),
+      correct: z.boolean(),
+      flagged: z.boolean(),
+      answeredAt: z.number().nullable(),
+    }),
+  ),
+});
+
+export interface PracticeSession {
+  attempt: Attempt;
+  questionIndex: number;
+}
+
+export interface MockSession extends PracticeSession {
+  timer: MockTimer;
+}
+
+const sessionSchema = z.object({ attempt: attemptSchema, questionIndex: z.int().min(0) });
+
+export const PRACTICE_SESSION_KEY: StorageKey<PracticeSession> = {
+  name: 'practiceSession',
+  scope: 'progress',
+  schema: sessionSchema,
+};
+
+export const MOCK_SESSION_KEY: StorageKey<MockSession> = {
+  name: 'mockSession',
+  scope: 'progress',
+  schema: sessionSchema.extend({
+    timer: z.object({ deadlineAt: z.number(), observedAt: z.number() }),
+  }),
+};
+
+export const FLAGS_KEY: StorageKey<string[]> = {
+  name: 'flags',
+  scope: 'progress',
+  schema: z.array(z.string()),
+};

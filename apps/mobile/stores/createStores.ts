@@ -1,0 +1,107 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { HistorySummary } from '@/domain/history';
+import type { Services } from '@/services/Services';
+import { AppStorage } from '@/storage/AppStorage';
+import type { StorageEntry } from '@/storage/storageKey';
+import { createContentStore, type ContentState } from './contentStore';
+import { createEntitlementStore, type EntitlementState } from './entitlementStore';
+import { createFlagStore, type FlagState } from './flagStore';
+import { createHistoryStore, type HistoryState } from './historyStore';
+import { createMockStore, type MockState } from './mockStore';
+import { createPracticeStore, type PracticeState } from './practiceStore';
+import { createProgressStore } from './progressStore';
+import { createSettingsStore, type SettingsState } from './settingsStore';
+import { createStatusStore, type StatusState } from './statusStore';
+import type { Loadable } from './storeContext';
+import { createTimeStore, type TimeState } from './timeStore';
+
+export interface StoreStates {
+  status: StatusState;
+  time: TimeState;
+  settings: SettingsState;
+  entitlement: EntitlementState;
+  content: ContentState;
+  history: HistoryState;
+  flags: FlagState;
+  practice: PracticeState;
+  mock: MockState;
+  progress: HistorySummary;
+}
+
+export type Stores = { [Name in keyof StoreStates]: StoreApi<StoreStates[Name]> } & {
+  storage: AppStorage;
+  /** Loads every store and sets `status.loadState`. It can be called again after a failure. */
+  load(): Promise<void>;
+  /** Replaces all progress with `entries`, or rejects and changes nothing. */
+  replaceProgress(entries: readonly StorageEntry[]): Promise<void>;
+};
+
+async function loadStores(...stores: { getState(): Loadable }[]): Promise<void> {
+  await Promise.all(stores.map((store) => store.getState().load()));
+}
+
+export function createStores(services: Services): Stores {
+  const status = createStatusStore();
+  const storage = new AppStorage(services.keyValueStore, {
+    onFlush: (isSaved) => status.setState({ hasUnsavedWrites: !isSaved }),
+    onUnreadableValue: () => status.setState({ hasUnreadableValue: true }),
+  });
+  const context = { services, storage };
+
+  const time = createTimeStore(services.clock);
+  const settings = createSettingsStore(context);
+  const entitlement = createEntitlementStore(context);
+  const content = createContentStore(context, settings);
+  const history = createHistoryStore(context);
+  const flags = createFlagStore(context);
+  const practice = createPracticeStore({ ...context, history, flags });
+  const mock = createMockStore({ ...context, history, flags });
+  const progress = createProgressStore(history, practice);
+
+  async function loadDeviceStores(): Promise<void> {
+    await loadStores(settings, entitlement);
+  }
+
+  async function loadProgressStores(): Promise<void> {
+    await loadStores(history, flags);
+    await loadStores(practice, mock);
+  }
+
+  async function load(): Promise<void> {
+    status.setState({ loadState: 'loading' });
+    try {
+      await storage.open(async () => {
+        await Promise.all([loadDeviceStores(), loadProgressStores()]);
+      });
+      mock.getState().updateTimer();
+      status.setState({ loadState: 'ready' });
+    } catch {
+      status.setState({ loadState: 'failed' });
+    }
+  }
+
+  function replaceProgress(entries: readonly StorageEntry[]): Promise<void> {
+    return storage.replaceProgress(entries, () =>
+      loadProgressStores().catch((error: unknown) => {
+        status.setState({ loadState: 'failed' });
+        throw error;
+      }),
+    );
+  }
+
+  return {
+    status,
+    time,
+    settings,
+    entitlement,
+    content,
+    history,
+    flags,
+    practice,
+    mock,
+    progress,
+    storage,
+    load,
+    replaceProgress,
+  };
+}

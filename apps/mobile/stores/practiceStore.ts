@@ -1,0 +1,85 @@
+import type { Question } from '@hardhat-ready/content';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import {
+  copyFlags,
+  countAnswered,
+  createAttempt,
+  isAnswered,
+  recordAnswer,
+  type AttemptSetup,
+} from '@/domain/attempt';
+import { isAttemptRecorded } from '@/domain/history';
+import { finishPracticeAttempt } from '@/domain/practice';
+import { getAnswerTimestamp } from '@/domain/questionStats';
+import { PRACTICE_SESSION_KEY, type PracticeSession } from '@/storage/attemptKeys';
+import type { AttemptContext } from './attemptContext';
+import type { Loadable } from './storeContext';
+
+export interface PracticeState extends Loadable {
+  session: PracticeSession | null;
+  /** Finishes any practice in progress first. */
+  start(setup: AttemptSetup): void;
+  /** Ignored unless `question` is the current one and is unanswered. */
+  answer(question: Question, chosenIndex: number): void;
+  /** Ignored until the current question is answered. */
+  showNextQuestion(): void;
+  /** Returns the record's sequence number, or null when nothing was answered. */
+  finish(): number | null;
+}
+
+export function createPracticeStore(context: AttemptContext): StoreApi<PracticeState> {
+  const { services, storage, history, flags } = context;
+  const { clock, random } = services;
+
+  return createStore((set, get) => {
+    function saveSession(session: PracticeSession | null): void {
+      set({ session });
+      storage.write(PRACTICE_SESSION_KEY, session);
+    }
+
+    return {
+      session: null,
+
+      async load() {
+        const session = await storage.read(PRACTICE_SESSION_KEY);
+        const isOpen = session && !isAttemptRecorded(history.getState().summary, session.attempt);
+        set({ session: isOpen ? session : null });
+      },
+
+      start(setup) {
+        get().finish();
+        const identity = { id: random.createId(), startedAt: clock.now() };
+        const attempt = createAttempt(setup, { ...identity, mode: 'practice' });
+        saveSession({ attempt, questionIndex: 0 });
+      },
+
+      answer(question, chosenIndex) {
+        const { session } = get();
+        const answer = session?.attempt.answers[session.questionIndex];
+        if (!session || answer?.questionId !== question.id || isAnswered(answer)) return;
+        const { summary, recordActivity } = history.getState();
+        const answeredAt = getAnswerTimestamp(summary.questionStats[question.id], clock.now());
+        recordActivity();
+        const attempt = recordAnswer(session.attempt, question, chosenIndex, answeredAt);
+        saveSession({ ...session, attempt });
+      },
+
+      showNextQuestion() {
+        const { session } = get();
+        if (!session) return;
+        const questionIndex = Math.min(countAnswered(session.attempt), session.attempt.total - 1);
+        saveSession({ ...session, questionIndex });
+      },
+
+      finish() {
+        const { session } = get();
+        if (!session) return null;
+        const flaggedAttempt = copyFlags(session.attempt, flags.getState().questionIds);
+        const attempt = finishPracticeAttempt(flaggedAttempt, clock.now());
+        const sequenceNumber = attempt.total > 0 ? history.getState().recordAttempt(attempt) : null;
+        saveSession(null);
+        return sequenceNumber;
+      },
+    };
+  });
+}
