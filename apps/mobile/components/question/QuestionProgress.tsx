@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { FIXED_AREA_FONT_SCALE } from '@/constants/theme';
+
+interface QuestionProgressProps {
+  questionIndex: number;
+  questionCount: number;
+}
+
+/** A bar and "4 of 10", for a header. */
+export function QuestionProgress({
+  questionIndex,
+  questionCount,
+}: QuestionProgressProps): ReactElement {
+  return (
+    <Row gap="sm" isFlexible>
+      <ProgressBar fraction={(questionIndex + 1) / questionCount} style={styles.bar} />
+      <Text
+        variant="captionStrong"
+        color="textSecondary"
+        maxFontSizeMultiplier={FIXED_AREA_FONT_SCALE}
+      >
+        {`${questionIndex + 1} of ${questionCount}`}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flex: 1 },
+});

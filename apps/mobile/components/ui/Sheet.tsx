@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MOTION_DURATION_MS, SPACING } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+import { Overlay } from './Overlay';
+import { Column } from './Stack';
+import { Text } from './Text';
+
+interface SheetProps {
+  title: string;
+  message?: string;
+  onClose(): void;
+  children?: ReactNode;
+  /** Buttons, pinned under the scrolling content. */
+  footer?: ReactNode;
+}
+
+/**
+ * A bottom sheet, open while it is mounted. It is also the app's confirmation dialog.
+ * iOS drops a modal presented while another is closing, so change a sheet's props between steps.
+ */
+export function Sheet({ title, message, onClose, children, footer }: SheetProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const sheetStyle = { backgroundColor: colors.surface, paddingBottom: insets.bottom + SPACING.md };
+  return (
+    <Overlay
+      label={title}
+      onClose={onClose}
+      style={{ justifyContent: 'flex-end', paddingTop: insets.top + SPACING.xxl }}
+    >
+      <Animated.View
+        entering={SlideInDown.duration(MOTION_DURATION_MS)}
+        style={[styles.sheet, sheetStyle]}
+      >
+        <ScrollView contentContainerStyle={styles.content}>
+          <Column gap="xs">
+            <Text role="heading" variant="question">
+              {title}
+            </Text>
+            {message && <Text color="textSecondary">{message}</Text>}
+          </Column>
+          {children}
+        </ScrollView>
+        {footer && (
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        )}
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { flexShrink: 1, borderTopLeftRadius: 20, borderTopRightRadius: 20, overflow: 'hidden' },
+  content: { gap: SPACING.lg, padding: SPACING.gutter, paddingBottom: SPACING.md },
+  footer: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm },
+});
