@@ -1,0 +1,88 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import { BlurView } from 'expo-blur';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import AcademicCapIcon from 'react-native-heroicons/outline/AcademicCapIcon';
+import ClipboardDocumentCheckIcon from 'react-native-heroicons/outline/ClipboardDocumentCheckIcon';
+import HomeIcon from 'react-native-heroicons/outline/HomeIcon';
+import SolidAcademicCapIcon from 'react-native-heroicons/solid/AcademicCapIcon';
+import SolidClipboardDocumentCheckIcon from 'react-native-heroicons/solid/ClipboardDocumentCheckIcon';
+import SolidHomeIcon from 'react-native-heroicons/solid/HomeIcon';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconComponent } from '@/components/ui/Icon';
+import { TEXT_STYLES } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+import { HomeScreen } from '@/screens/home/HomeScreen';
+import { MockListScreen } from '@/screens/mock/MockListScreen';
+import { TopicListScreen } from '@/screens/practice/TopicListScreen';
+import { playTapHaptic } from '@/services/feedback';
+import type { TabParamList } from './routes';
+
+const TAB_BAR_HEIGHT = 58;
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+function createTabOptions(
+  label: string,
+  icon: IconComponent,
+  focusedIcon: IconComponent,
+): BottomTabNavigationOptions {
+  return {
+    tabBarAccessibilityLabel: label,
+    tabBarIcon: ({ focused }) => (
+      <Icon icon={focused ? focusedIcon : icon} color={focused ? 'primary' : 'textSecondary'} />
+    ),
+  };
+}
+
+function TabBarBlur(): ReactElement {
+  const tint =
+    useTheme().name === 'dark' ? 'systemChromeMaterialDark' : 'systemChromeMaterialLight';
+  return <BlurView tint={tint} intensity={100} style={StyleSheet.absoluteFill} />;
+}
+
+export function TabNavigator(): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenListeners={{ tabPress: playTapHaptic }}
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+        tabBarBackground: Platform.OS === 'ios' ? () => <TabBarBlur /> : undefined,
+      }}
+    >
+      <Tabs.Screen
+        name="Home"
+        component={HomeScreen}
+        options={createTabOptions('Home', HomeIcon, SolidHomeIcon)}
+      />
+      <Tabs.Screen
+        name="Practice"
+        component={TopicListScreen}
+        options={createTabOptions('Practice', AcademicCapIcon, SolidAcademicCapIcon)}
+      />
+      <Tabs.Screen
+        name="Mocks"
+        component={MockListScreen}
+        options={createTabOptions(
+          'Mocks',
+          ClipboardDocumentCheckIcon,
+          SolidClipboardDocumentCheckIcon,
+        )}
+      />
+    </Tabs.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { position: 'absolute', elevation: 0, borderTopWidth: 1 },
+  label: { ...TEXT_STYLES.smallStrong, fontWeight: 'normal' },
+});

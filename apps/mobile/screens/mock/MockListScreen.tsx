@@ -1,0 +1,65 @@
+import type { MockExam } from '@hardhat-ready/content';
+import { useState, type ReactElement } from 'react';
+import ClipboardDocumentCheckIcon from 'react-native-heroicons/outline/ClipboardDocumentCheckIcon';
+import { getPassText, PassBadge } from '@/components/PassBadge';
+import { ResumeMockRow } from '@/components/ResumeMockRow';
+import { TabHeader } from '@/components/TabHeader';
+import { ListRow } from '@/components/ui/ListRow';
+import { ListScreen } from '@/components/ui/Screen';
+import { Column } from '@/components/ui/Stack';
+import { isUnlocked } from '@/domain/entitlement';
+import { MOCK_PASS_MARK } from '@/domain/mockExam';
+import { useIsPremium } from '@/hooks/useIsPremium';
+import { useLibrary } from '@/hooks/useLibrary';
+import { useOpenPaywall } from '@/hooks/useOpenPaywall';
+import { useProgress } from '@/hooks/useProgress';
+import { MockRulesCard } from './MockRulesCard';
+import { StartMockSheet } from './StartMockSheet';
+
+export function MockListScreen(): ReactElement {
+  const { mockExams } = useLibrary();
+  const { bestMockScores } = useProgress();
+  const isPremium = useIsPremium();
+  const openPaywall = useOpenPaywall();
+  const [selectedExam, setSelectedExam] = useState<MockExam | null>(null);
+
+  function renderExam({ item: exam }: { item: MockExam }): ReactElement {
+    const bestScore = bestMockScores[exam.id];
+    const isTaken = bestScore !== undefined;
+    const isPassed = isTaken && bestScore >= MOCK_PASS_MARK;
+    const isLocked = !isUnlocked(exam, isPremium);
+    return (
+      <ListRow
+        icon={ClipboardDocumentCheckIcon}
+        title={exam.title}
+        subtitle={isTaken ? `Best ${bestScore}/${exam.questionIds.length}` : 'Not taken yet'}
+        status={isTaken ? getPassText(isPassed) : undefined}
+        accessory={isTaken && <PassBadge isPassed={isPassed} />}
+        isLocked={isLocked}
+        onPress={() => (isLocked ? openPaywall() : setSelectedExam(exam))}
+      />
+    );
+  }
+
+  return (
+    <>
+      <ListScreen
+        header={<TabHeader title="Mock exams" />}
+        data={mockExams}
+        renderItem={renderExam}
+        ListHeaderComponent={
+          <Column>
+            <ResumeMockRow />
+            <MockRulesCard />
+          </Column>
+        }
+      />
+      {selectedExam && (
+        <StartMockSheet
+          setup={{ ...selectedExam, mockExamId: selectedExam.id }}
+          onClose={() => setSelectedExam(null)}
+        />
+      )}
+    </>
+  );
+}

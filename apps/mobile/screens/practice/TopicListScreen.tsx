@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import CheckBadgeIcon from 'react-native-heroicons/outline/CheckBadgeIcon';
+import { ResumePracticeRow } from '@/components/ResumePracticeRow';
+import { TabHeader } from '@/components/TabHeader';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListScreen } from '@/components/ui/Screen';
+import { Column } from '@/components/ui/Stack';
+import { getTopicProgress } from '@/domain/questionStats';
+import { useFocusedStoreState } from '@/hooks/useFocusedStoreState';
+import { useLibrary } from '@/hooks/useLibrary';
+import { useProgress } from '@/hooks/useProgress';
+import { useNavigation } from '@react-navigation/native';
+import { TopicRow } from './TopicRow';
+
+type TopicFilter = 'all' | 'weak';
+
+export function TopicListScreen(): ReactElement {
+  const navigation = useNavigation();
+  const library = useLibrary();
+  const { questionStats } = useProgress();
+  const flagCount = useFocusedStoreState('flags', (state) => state.questionIds.length);
+  const [filter, setFilter] = useState<TopicFilter>('all');
+
+  const rows = library.topics.map((topic) => ({
+    topic,
+    progress: getTopicProgress(library.getTopicQuestions(topic.id), questionStats),
+  }));
+  const weakRows = rows.filter(({ progress }) => progress.isWeak);
+
+  const listHeader = (
+    <Column gap="sm">
+      <ResumePracticeRow />
+      <ChipGroup<TopicFilter | 'flagged'>
+        label="Show"
+        choices={[
+          { value: 'all', title: 'All topics' },
+          { value: 'weak', title: `Weak areas · ${weakRows.length}` },
+          { value: 'flagged', title: `Flagged · ${flagCount}` },
+        ]}
+        selectedValue={filter}
+        onSelect={(value) =>
+          value === 'flagged' ? navigation.navigate('FlaggedQuestions') : setFilter(value)
+        }
+      />
+    </Column>
+  );
+  return (
+    <ListScreen
+      header={<TabHeader title="Practice" />}
+      data={filter === 'weak' ? weakRows : rows}
+      keyExtractor={({ topic }) => topic.slug}
+      renderItem={({ item }) => <TopicRow {...item} />}
+      ListHeaderComponent={listHeader}
+      ListEmptyComponent={
+        <EmptyState
+          icon={CheckBadgeIcon}
+          tone="success"
+          title="No weak areas"
+          message="A topic shows here if you get under 80% right after 10 answers."
+          action={{ title: 'See all topics', onPress: () => setFilter('all') }}
+        />
+      }
+    />
+  );
+}
