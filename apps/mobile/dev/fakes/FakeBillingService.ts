@@ -1,0 +1,88 @@
+import type { Plan } from '@hardhat-ready/api-contract';
+import type { Entitlement, PlanId } from '@/domain/entitlement';
+import { DAY_MS } from '@/domain/time';
+import {
+  BILLING_TIMEOUT_MS,
+  BillingError,
+  type BillingService,
+} from '@/services/billing/BillingService';
+import type { Clock } from '@/services/clock';
+import type { DevSettingsStore } from '../devSettings';
+
+const PLANS: Plan[] = [
+  { id: 'monthly', priceMinor: 399, currency: 'GBP' },
+  { id: 'yearly', priceMinor: 999, currency: 'GBP' },
+  { id: 'lifetime', priceMinor: 1499, currency: 'GBP' },
+];
+
+const PERIOD_DAYS = { monthly: 30, yearly: 365 };
+const USER_ID = 'fake-user';
+
+export function createFakeEntitlement(plan: PlanId | 'none' | 'expired', now: number): Entitlement {
+  switch (plan) {
+    case 'none':
+      return { userId: USER_ID, plan, status: 'expired', expiresAt: null };
+    case 'expired':
+      return { userId: USER_ID, plan: 'monthly', status: 'expired', expiresAt: now - DAY_MS };
+    case 'lifetime':
+      return { userId: USER_ID, plan, status: 'active', expiresAt: null };
+    default:
+      return {
+        userId: USER_ID,
+        plan,
+        status: 'active',
+        expiresAt: now + PERIOD_DAYS[plan] * DAY_MS,
+      };
+  }
+}
+
+/** Gives the outcome that `billingResult` selects. */
+export class FakeBillingService implements BillingService {
+  constructor(
+    private readonly devSettings: DevSettingsStore,
+    private readonly clock: Clock,
+  ) {}
+
+  async getPlans(): Promise<Plan[]> {
+    if (this.devSettings.getState().billingResult === 'unavailable')
+      throw new BillingError('unavailable');
+    return PLANS;
+  }
+
+  async purchase(plan: PlanId): Promise<Entitlement> {
+    await this.throwSelectedFailure();
+    const isExpired = this.devSettings.getState().billingResult === 'expired';
+    const fakeEntitlement = createFakeEntitlement(isExpired ? 'expired' : plan, this.clock.now());
+    this.devSettings.setState({ fakeEntitlement });
+    return fakeEntitlement;
+  }
+
+  async restore(): Promise<Entitlement> {
+    await this.throwSelectedFailure();
+    const { billingResult, fakeEntitlement } = this.devSettings.getState();
+    if (billingResult === 'expired') return createFakeEntitlement('expired', this.clock.now());
+    return fakeEntitlement ?? createFakeEntitlement('none', this.clock.now());
+  }
+
+  async getEntitlement(): Promise<Entitlement | null> {
+    await this.throwSelectedFailure();
+    return this.devSettings.getState().fakeEntitlement;
+  }
+
+  /** Acts as a user who cancels an active subscription, or resumes a cancelled one. */
+  async manageSubscription(): Promise<void> {
+    await this.throwSelectedFailure();
+    const { fakeEntitlement } = this.devSettings.getState();
+    if (!fakeEntitlement?.expiresAt || fakeEntitlement.status === 'expired') return;
+    const status = fakeEntitlement.status === 'active' ? 'cancelledActive' : 'active';
+    this.devSettings.setState({ fakeEntitlement: { ...fakeEntitlement, status } });
+  }
+
+  private async throwSelectedFailure(): Promise<void> {
+    const { billingResult } = this.devSettings.getState();
+    if (billingResult === 'success' || billingResult === 'expired') return;
+    if (billingResult !== 'slow') throw new BillingError(billingResult);
+    await new Promise((resolve) => setTimeout(resolve, BILLING_TIMEOUT_MS));
+    throw new BillingError('timeout');
+  }
+}
