@@ -1,0 +1,34 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'react-error-boundary',
+];
+
+const sharedConfig = {
+  resolver: 'react-native-worklets/jest/resolver.js',
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
+};
+
+const SCREEN_TESTS = '<rootDir>/tests/**/*.test.tsx';
+const LOGIC_TESTS = '<rootDir>/tests/**/*.test.ts';
+
+// Screen tests run under both presets. Logic tests do not depend on the platform and run once.
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    { ...sharedConfig, preset: 'jest-expo/ios', displayName: 'ios', testMatch: [SCREEN_TESTS] },
+    {
+      ...sharedConfig,
+      preset: 'jest-expo/android',
+      displayName: 'android',
+      testMatch: [SCREEN_TESTS, LOGIC_TESTS],
+    },
+  ],
+};

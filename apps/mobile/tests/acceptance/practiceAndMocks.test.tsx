@@ -1,0 +1,75 @@
+import { screen } from '@testing-library/react-native';
+import { MINUTE_MS } from '@/domain/time';
+import { advanceTime, backgroundApp, openTab, press, renderApp } from '../support/renderApp';
+import { chooseAnswer, startMock, startPractice, submitMock } from '../support/screenActions';
+
+async function answerMockCorrectly(app, questionCount) {
+  for (let index = 0; index < questionCount; index++) {
+    await chooseAnswer(app, 'mock', true);
+    await press('Next');
+  }
+}
+
+function getLatestAttempt(app) {
+  return app.stores.history.getState().latestAttempt.attempt;
+}
+
+test('acceptance check 2: a mock that times out with 30 correct shows 30/50 and Fail', async () => {
+  const app = await renderApp();
+  await startMock();
+  await answerMockCorrectly(app, 30);
+
+  await advanceTime(45 * MINUTE_MS);
+
+  expect(screen.getByRole('img', { name: '30 out of 50' })).toBeOnTheScreen();
+  expect(screen.getByText('Fail')).toBeOnTheScreen();
+  expect(getLatestAttempt(app).state).toBe('expired');
+});
+
+test('acceptance check 3: a mock with 45 correct shows Pass and adds exactly 100 XP', async () => {
+  const app = await renderApp();
+  await startMock();
+  await answerMockCorrectly(app, 45);
+
+  await submitMock();
+
+  expect(screen.getByText('Pass')).toBeOnTheScreen();
+  await press('Close');
+  await openTab('Home');
+  expect(screen.getByLabelText('Total XP: 100')).toBeOnTheScreen();
+});
+
+test('acceptance check 4: a mock backgrounded for 46 minutes is submitted as expired', async () => {
+  const app = await renderApp();
+  await startMock();
+
+  await backgroundApp(app, 46 * MINUTE_MS);
+
+  expect(screen.getByText(/^Time ran out/)).toBeOnTheScreen();
+  expect(getLatestAttempt(app)).toMatchObject({ state: 'expired', durationSec: 2700 });
+});
+
+test('acceptance check 6: topic 10 opens the Paywall for a free user', async () => {
+  await renderApp();
+  await openTab('Practice');
+
+  await press('General Responsibilities, 50 questions, Locked');
+
+  expect(screen.getByRole('heading', { name: 'Revise the whole syllabus' })).toBeOnTheScreen();
+});
+
+test('acceptance check 9: offline practice shows explanations and updates statistics', async () => {
+  const app = await renderApp({
+    prepare: ({ devSettings }) => devSettings.setState({ isOffline: true }),
+  });
+  await startPractice();
+
+  await chooseAnswer(app, 'practice', true);
+  await press('Next');
+  const question = await chooseAnswer(app, 'practice', false);
+
+  expect(screen.getByText(question.explanation)).toBeOnTheScreen();
+  expect(screen.getByText(question.ruleCitation)).toBeOnTheScreen();
+  await press('Close');
+  expect(screen.getByText('50 questions · 50% correct')).toBeOnTheScreen();
+});

@@ -1,0 +1,55 @@
+import { bundledContent } from '@hardhat-ready/content/bundle';
+import { createDevControls } from '@/dev/devControls';
+import { createDevSettingsStore } from '@/dev/devSettings';
+import { createFakeAdProvider } from '@/dev/fakes/fakeAdProvider';
+import { FakeBillingService } from '@/dev/fakes/FakeBillingService';
+import { createFakeClock } from '@/dev/fakes/fakeClock';
+import { createFakeNetworkMonitor } from '@/dev/fakes/fakeNetworkMonitor';
+import { createFillableStore } from '@/dev/fakes/fillableStore';
+import { MemoryKeyValueStore } from '@/dev/fakes/MemoryKeyValueStore';
+import { createContentLibrary } from '@/domain/contentLibrary';
+import { createSeededRandom } from '@/domain/random';
+import { DeviceDateTimePicker } from '@/services/DeviceDateTimePicker';
+import { createStores } from '@/stores/createStores';
+
+export const library = createContentLibrary(bundledContent);
+
+function createFakeLifecycle() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setForeground: (isForeground) => listeners.forEach((listener) => listener(isForeground)),
+  };
+}
+
+/** A phone: its storage and fakes outlive any one launch of the app. */
+export function createDevice({ disk = new MemoryKeyValueStore(), ...serviceOverrides } = {}) {
+  const devSettings = createDevSettingsStore();
+  devSettings.setState({ timeZone: 'Europe/London', billingBackend: 'fake' });
+  const clock = createFakeClock(devSettings);
+  let idCount = 0;
+  const services = {
+    content: bundledContent,
+    keyValueStore: createFillableStore(disk, devSettings),
+    clock,
+    random: { getNumber: createSeededRandom('test'), createId: () => `id-${++idCount}` },
+    lifecycle: createFakeLifecycle(),
+    network: createFakeNetworkMonitor(devSettings),
+    billing: new FakeBillingService(devSettings, clock),
+    ads: createFakeAdProvider(devSettings),
+    DateTimePicker: DeviceDateTimePicker,
+    getFontScale: () => 1,
+    ...serviceOverrides,
+  };
+  return { disk, devSettings, services };
+}
+
+/** Launches the app's logic with no screens. */
+export async function launchStores(device = createDevice()) {
+  const stores = createStores(device.services);
+  await stores.load();
+  return { ...device, ...createDevControls(device.devSettings, device.services, stores) };
+}
