@@ -1,7 +1,14 @@
 import type { NextConfig } from 'next';
 
+// Next.js has no configuration key for this.
+process.env.NEXT_TELEMETRY_DISABLED = '1';
+
 const nextConfig: NextConfig = {
+  // Each of these stops `next dev` from writing a Markdown file into the project.
   agentRules: false,
+  experimental: { agentUpgrade: false },
+  // Under `next dev`, a page opened from a phone runs its scripts only if its host is listed.
+  allowedDevOrigins: [URL.parse(process.env.PUBLIC_URL ?? '')?.hostname ?? 'localhost'],
   devIndicators: false,
   poweredByHeader: false,
   // `npm run typecheck` checks types, including those of dev/ and tests/, which a release omits.

@@ -86,6 +86,12 @@
 .field input:not(:last-child) {
   padding-right: 48px;
 }
+.field input:read-only {
+  border-color: var(--border);
+  background: none;
+  color: var(--text-secondary);
+  text-overflow: ellipsis;
+}
 .field input:focus-visible {
   outline-offset: -1px;
 }

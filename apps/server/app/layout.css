@@ -90,6 +90,7 @@ svg {
   color: var(--on-hero);
 }
 .hero p {
+  text-wrap: balance;
   color: var(--on-hero-secondary);
   font-size: 0.875rem;
   line-height: 1.25rem;
@@ -107,6 +108,7 @@ svg {
   text-align: center;
 }
 .message p {
+  text-wrap: balance;
   color: var(--text-secondary);
 }
 .message strong {

@@ -39,7 +39,8 @@ export async function createManagementLink(
     request,
     expiresAt: new Date(Date.now() + LINK_LIFETIME_MS),
   });
-  return { url: new URL(buildUrl(PAGE_PATHS.managementLink, { token }), config.PUBLIC_URL).href };
+  const path = buildUrl(PAGE_PATHS.managementLink, { token, theme: request.theme });
+  return { url: new URL(path, config.PUBLIC_URL).href };
 }
 
 /** Exchanges a link's token for the subscription page's cookie. Returns false for a spent link. */

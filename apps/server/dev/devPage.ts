@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import escapeHtml from 'escape-html';
 import { SERVER_DIRECTORY } from './paths';
@@ -6,6 +7,15 @@ import { SERVER_DIRECTORY } from './paths';
 const STYLES = ['theme', 'layout', 'controls']
   .map((name) => readFileSync(path.join(SERVER_DIRECTORY, `app/${name}.css`), 'utf8'))
   .join('\n');
+
+const FONT_PATH = createRequire(import.meta.url).resolve(
+  '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2',
+);
+const FONT_FACE = `@font-face {
+  font-family: 'Inter Variable';
+  font-weight: 100 900;
+  src: url(data:font/woff2;base64,${readFileSync(FONT_PATH, 'base64')});
+}`;
 
 interface DevPage {
   title: string;
@@ -30,7 +40,8 @@ export function renderDevPage({
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>${escapeHtml(title)}</title>
-    <style>${STYLES}</style>
+    <link rel="icon" href="/logo.svg">
+    <style>${FONT_FACE}${STYLES}</style>
   </head>
   <body class="page" data-theme="${escapeHtml(theme)}">
     <main>

@@ -28,7 +28,6 @@ export function spawnNext(
       ...process.env,
       ...environment,
       NODE_ENV: args[0] === 'dev' ? 'development' : 'production',
-      NEXT_TELEMETRY_DISABLED: '1',
     },
     stdio,
   });

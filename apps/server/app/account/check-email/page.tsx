@@ -27,8 +27,14 @@ export default async function CheckEmailPage(props: PageProps): Promise<ReactEle
       }
     >
       <Message icon={EnvelopeIcon} tone="info" title="Check your email">
-        If <strong>{email ?? 'that email'}</strong> has an account, a reset link is on its way. It
-        works for {RESET_LINK_LIFETIME_MINUTES} minutes. Look in your junk mail too.
+        {email && (
+          <>
+            <strong>{email}</strong>
+            <br />
+          </>
+        )}
+        If that email has an account, a reset link is on its way. It works for{' '}
+        {RESET_LINK_LIFETIME_MINUTES} minutes. Look in your junk mail too.
       </Message>
     </Page>
   );

@@ -2,6 +2,7 @@ import { ClockIcon } from '@heroicons/react/24/outline';
 import type { Metadata } from 'next';
 import type { ReactElement } from 'react';
 import { findResetUser } from '@/auth/passwordReset';
+import { Field } from '@/components/Field';
 import { Hero } from '@/components/Hero';
 import { Message } from '@/components/Message';
 import { Notice } from '@/components/Notice';
@@ -39,12 +40,9 @@ export default async function ResetPasswordPage(props: PageProps): Promise<React
       formAction={buildUrl(FORM_PATHS.resetPassword, { token, theme })}
       actions={<button className="button">Save password</button>}
     >
-      <Hero title="Choose a new password">
-        For {user.email}. Saving it signs you out on every phone.
-      </Hero>
+      <Hero title="Choose a new password">Saving it signs you out on every phone.</Hero>
       <Notice tone="error" message={errors.form} />
-      {/* Tells a password manager which login to update. */}
-      <input hidden readOnly autoComplete="username" value={user.email} />
+      <Field name="email" label="Email" readOnly autoComplete="username" value={user.email} />
       <PasswordField label="New password" isNew error={errors.password} />
     </Page>
   );

@@ -3,8 +3,9 @@ import { buildUrl, PAGE_PATHS } from '@/http/pages';
 import { createRedirect, createRoute } from '@/http/route';
 
 export const GET = createRoute(async (request) => {
-  const isRedeemed = await redeemManagementLink(request.nextUrl.searchParams.get('token') ?? '');
+  const { token = '', theme } = Object.fromEntries(request.nextUrl.searchParams);
+  const isRedeemed = await redeemManagementLink(token);
   return createRedirect(
-    buildUrl(PAGE_PATHS.subscription, isRedeemed ? {} : { error: 'invalidLink' }),
+    buildUrl(PAGE_PATHS.subscription, { theme, error: isRedeemed ? undefined : 'invalidLink' }),
   );
 });

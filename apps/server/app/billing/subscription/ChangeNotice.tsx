@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/Notice';
+import { buildUrl, PAGE_PATHS } from '@/http/pages';
 
 interface Props {
   requestedChange: string | undefined;
@@ -12,8 +13,13 @@ export function ChangeNotice({ requestedChange, availableChange }: Props): React
   if (requestedChange === availableChange) {
     return (
       <>
-        <meta httpEquiv="refresh" content="5" />
-        <Notice tone="warning" message="We’re confirming your change. This page will update." />
+        <Notice tone="warning" message="We’re confirming your change." />
+        <a
+          className="link"
+          href={buildUrl(PAGE_PATHS.subscription, { requested: requestedChange })}
+        >
+          Check again
+        </a>
       </>
     );
   }

@@ -2,13 +2,13 @@ import { CheckBadgeIcon, CreditCardIcon } from '@heroicons/react/24/outline';
 import type { Metadata } from 'next';
 import type { ReactElement } from 'react';
 import { findSubscriptionAccess, getAvailableChange } from '@/billing/management';
+import { PLAN_NAMES } from '@/billing/planText';
 import { AppLink } from '@/components/AppLink';
 import { Hero } from '@/components/Hero';
 import { InvalidLinkPage } from '@/components/InvalidLinkPage';
 import { Message } from '@/components/Message';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
-import { PLAN_NAMES } from '@/billing/planText';
 import { getFieldErrors } from '@/http/formErrors';
 import { FORM_PATHS, readQuery, type PageProps } from '@/http/pages';
 import { ChangeNotice } from './ChangeNotice';
@@ -30,7 +30,7 @@ const CHANGE_TEXT = {
 export default async function SubscriptionPage(props: PageProps): Promise<ReactElement> {
   const query = await readQuery(props);
   const access = query.error === 'invalidLink' ? undefined : await findSubscriptionAccess();
-  if (!access) return <InvalidLinkPage appButtonLabel="Manage subscription" />;
+  if (!access) return <InvalidLinkPage theme={query.theme} appButtonLabel="Manage subscription" />;
 
   const { purchase, returnUri, theme } = access;
   const change = purchase && getAvailableChange(purchase);
