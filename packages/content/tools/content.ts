@@ -44,6 +44,7 @@ export interface Content {
 type EnglishContent = Omit<Content, 'languages'>;
 
 const LANGUAGE_FILE_NAME = 'language.json';
+const GLOSSARY_FILE_NAME = 'glossary.json';
 
 export function readContent(dataDirectory = DATA_DIRECTORY): Content {
   return { ...readEnglishContent(dataDirectory), languages: readLanguages(dataDirectory) };
@@ -72,7 +73,7 @@ export function listTranslatableItems(content: EnglishContent): TranslatableItem
 
 export function listItemFiles(directory: string): string[] {
   return listFiles(directory, '.json')
-    .filter((filePath) => filePath !== LANGUAGE_FILE_NAME)
+    .filter((filePath) => filePath !== LANGUAGE_FILE_NAME && filePath !== GLOSSARY_FILE_NAME)
     .map((filePath) => path.join(directory, filePath));
 }
 
