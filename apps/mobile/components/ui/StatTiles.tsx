@@ -43,5 +43,11 @@ export function StatTiles({ stats }: { stats: readonly Stat[] }): ReactElement {
 const styles = StyleSheet.create({
   tiles: { gap: SPACING.sm },
   tileRow: { flexDirection: 'row', flexWrap: 'wrap' },
-  tile: { flexGrow: 1, paddingVertical: SPACING.md, paddingHorizontal: 10, gap: 2 },
+  tile: {
+    flexGrow: 1,
+    paddingVertical: SPACING.md,
+    paddingLeft: 10,
+    paddingRight: SPACING.xs,
+    gap: 2,
+  },
 });

@@ -32,7 +32,9 @@ export function SwitchRow({
         )}
       </Column>
       <Switch
+        accessible
         aria-label={title}
+        aria-disabled={isDisabled}
         value={isOn}
         disabled={isDisabled}
         onValueChange={onChange}

@@ -6,6 +6,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('@react-native-community/datetimepicker', () => () => null);
+jest.mock('react-native-webview', () => ({ WebView: () => null }));
+
 beforeEach(() => {
   // A Sunday, at noon in London.
   jest.useFakeTimers({ now: new Date('2027-01-10T12:00:00Z') });

@@ -1,0 +1,81 @@
+import { screen } from '@testing-library/react-native';
+import * as textModule from '@/components/ui/Text';
+import { advanceTime, openTab, press, renderApp } from '../support/renderApp';
+import { chooseAnswer, startMock, submitMock } from '../support/screenActions';
+import { answerMockQuestions, completeFreeMock, startFreeMock } from '../support/storeActions';
+
+const renderText = jest.spyOn(textModule, 'Text');
+
+function leaveMockWith48Correct({ stores }) {
+  startFreeMock(stores);
+  answerMockQuestions(stores, 48, 50);
+}
+
+test('a timer tick re-renders no text but the timer', async () => {
+  await renderApp();
+  await startMock();
+  renderText.mockClear();
+
+  await advanceTime(1000);
+
+  expect(renderText.mock.calls.map(([props]) => props.children)).toEqual(['44:59']);
+});
+
+test('the list shows the best score and its badge', async () => {
+  await renderApp({ prepare: ({ stores }) => completeFreeMock(stores, 46) });
+  await openTab('Mocks');
+  expect(screen.getByRole('button', { name: 'Mock exam 1, Best 46/50, Pass' })).toBeOnTheScreen();
+});
+
+test('a locked exam opens the Paywall', async () => {
+  await renderApp();
+  await openTab('Mocks');
+  await press('Mock exam 2, Not taken yet, Locked');
+  expect(screen.getByRole('heading', { name: 'Revise the whole syllabus' })).toBeOnTheScreen();
+});
+
+test('the navigator opens the chosen question', async () => {
+  await renderApp();
+  await startMock();
+  await press(/^All questions/);
+  await press('Question 37, not answered');
+  expect(screen.getByText('Question 37 of 50')).toBeOnTheScreen();
+});
+
+test('submitting asks first with the unanswered and flagged counts', async () => {
+  const app = await renderApp();
+  await startMock();
+  await chooseAnswer(app, 'mock', true);
+  await press('Flag question');
+  await press(/^All questions/);
+  await press('Submit exam');
+  expect(screen.getByText(/^49 unanswered and 1 flagged/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Resume', 'All questions, 50/50 answered'],
+  ['Abandon it and start new', 'All questions, 0/50 answered'],
+])('starting another mock and choosing "%s"', async (choice, expectedLabel) => {
+  await renderApp({ plan: 'lifetime', prepare: leaveMockWith48Correct });
+  await openTab('Mocks');
+  await press(/^Mock exam 2, /);
+  await press(choice);
+  expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
+});
+
+test('the result gives the score of each topic', async () => {
+  await renderApp({ prepare: leaveMockWith48Correct });
+  await press(/^Resume mock exam/);
+  await submitMock();
+  expect(screen.getByLabelText('Behavioural Case Studies: 4 of 6')).toBeOnTheScreen();
+});
+
+test('review can step through the wrong answers only', async () => {
+  await renderApp({ prepare: leaveMockWith48Correct });
+  await press(/^Resume mock exam/);
+  await submitMock();
+  await press('Review answers');
+  await press('Wrong only · 2', 'radio');
+  await press('Next');
+  expect(screen.getByText('2 of 2')).toBeOnTheScreen();
+});

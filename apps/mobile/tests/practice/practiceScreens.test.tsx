@@ -1,0 +1,105 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { openMenuItem, openTab, press, renderApp, restartApp } from '../support/renderApp';
+import { chooseAnswer, startPractice } from '../support/screenActions';
+import { completePractice, getTopicQuestionIds } from '../support/storeActions';
+
+function answerSevenOfTen({ stores }) {
+  completePractice(stores, getTopicQuestionIds(1, 10), 7);
+}
+
+async function openSetup() {
+  await openTab('Practice');
+  await press(/^Working at Height, /);
+}
+
+async function playPractice(app, correctCount) {
+  await startPractice();
+  for (let index = 0; index < 10; index++) {
+    await chooseAnswer(app, 'practice', index < correctCount);
+    await press(index < 9 ? 'Next' : 'See result');
+  }
+}
+
+test('the All choice starts every question of the topic', async () => {
+  await renderApp();
+  await openSetup();
+  await press('All', 'radio');
+  await press('Start 50 questions');
+  expect(screen.getByText('1 of 50')).toBeOnTheScreen();
+});
+
+test('the weak questions switch is disabled with no weak question', async () => {
+  await renderApp();
+  await openSetup();
+  expect(screen.getByRole('switch', { name: 'Weak questions only' })).toBeDisabled();
+});
+
+test('the weak questions switch limits the set to the wrong answers', async () => {
+  await renderApp({ prepare: answerSevenOfTen });
+  await openSetup();
+  fireEvent(screen.getByRole('switch', { name: 'Weak questions only' }), 'valueChange', true);
+  expect(screen.getByRole('button', { name: 'Start 3 questions' })).toBeOnTheScreen();
+});
+
+test('the weak areas filter lists only weak topics', async () => {
+  await renderApp({ prepare: answerSevenOfTen });
+  await openTab('Practice');
+  await press('Weak areas · 1', 'radio');
+  expect(screen.getAllByRole('button', { name: /, 50 questions/ })).toHaveLength(1);
+});
+
+test('a wrong answer marks the right option in words', async () => {
+  const app = await renderApp();
+  await startPractice();
+  const question = await chooseAnswer(app, 'practice', false);
+  const name = `${question.options[question.correctIndex]}, right answer`;
+  expect(screen.getByRole('radio', { name })).toBeOnTheScreen();
+});
+
+test('the result shows the score and XP', async () => {
+  await playPractice(await renderApp(), 8);
+  expect(screen.getByRole('img', { name: '8 out of 10' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('XP earned: +80')).toBeOnTheScreen();
+});
+
+test('the result starts a set of the mistakes', async () => {
+  await playPractice(await renderApp(), 8);
+  await press(/^Try your mistakes again/);
+  expect(screen.getByText('1 of 2')).toBeOnTheScreen();
+});
+
+test('an interrupted practice resumes at its question after a restart', async () => {
+  const app = await renderApp();
+  await startPractice();
+  await chooseAnswer(app, 'practice', true);
+  await press('Next');
+  await restartApp(app);
+  await press(/^Resume practice/);
+  expect(screen.getByText('2 of 10')).toBeOnTheScreen();
+});
+
+test('a practice set goes on after premium is lost', async () => {
+  const app = await renderApp({ plan: 'monthly' });
+  await startPractice('PPE');
+  await act(() => app.setEntitlement('expired'));
+  const question = await chooseAnswer(app, 'practice', true);
+  expect(screen.getByText(question.explanation)).toBeOnTheScreen();
+});
+
+test('a flagged question is listed after a restart', async () => {
+  const app = await renderApp();
+  await startPractice();
+  const question = await chooseAnswer(app, 'practice', true);
+  await press('Flag question');
+  await restartApp(app);
+  await openMenuItem('Flagged questions');
+  expect(screen.getByText(question.stem)).toBeOnTheScreen();
+});
+
+test('a flagged set leaves out locked questions', async () => {
+  await renderApp({
+    prepare: ({ stores }) => ['q-01-001', 'q-10-001'].forEach(stores.flags.getState().toggle),
+  });
+  await openMenuItem('Flagged questions');
+  expect(screen.getByRole('button', { name: 'Practise 1 question' })).toBeOnTheScreen();
+});

@@ -1,0 +1,68 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime, press, pressAtOnce, renderApp } from '../support/renderApp';
+import { chooseAnswer, getShownQuestion, startMock, startPractice } from '../support/screenActions';
+import { answerMockQuestions, startFreeMock } from '../support/storeActions';
+
+async function doubleTap(name, role = 'button') {
+  const element = screen.getByRole(role, { name });
+  for (let tapCount = 0; tapCount < 2; tapCount++) {
+    fireEvent.press(element, { nativeEvent: { pageX: 0, pageY: 0 } });
+  }
+  await advanceTime();
+}
+
+test('a double tap on an option gives XP once', async () => {
+  const app = await renderApp();
+  await startPractice();
+  const question = getShownQuestion(app, 'practice');
+
+  await doubleTap(question.options[question.correctIndex], 'radio');
+
+  expect(app.stores.progress.getState().totalXp).toBe(10);
+});
+
+test('a double tap on Next in practice moves one question', async () => {
+  const app = await renderApp();
+  await startPractice();
+  await chooseAnswer(app, 'practice', true);
+
+  await doubleTap('Next');
+
+  expect(screen.getByText('2 of 10')).toBeOnTheScreen();
+});
+
+test('a double tap on Next in a mock moves one question', async () => {
+  await renderApp();
+  await startMock();
+
+  await doubleTap('Next');
+
+  expect(screen.getByText('Question 2 of 50')).toBeOnTheScreen();
+});
+
+test('a double tap on Submit exam does not confirm the submission', async () => {
+  await renderApp();
+  await startMock();
+  await press(/^All questions/);
+
+  pressAtOnce('Submit exam');
+  await press('Submit now');
+
+  expect(screen.getByText('Submit your exam?')).toBeOnTheScreen();
+});
+
+test('a double tap on Submit now records one mock', async () => {
+  const app = await renderApp({
+    prepare({ stores }) {
+      startFreeMock(stores);
+      answerMockQuestions(stores, 45);
+    },
+  });
+  await press(/^Resume mock exam/);
+  await press(/^All questions/);
+  await press('Submit exam');
+
+  await doubleTap('Submit now');
+
+  expect(app.stores.progress.getState()).toMatchObject({ mockCount: 1, totalXp: 100 });
+});
