@@ -9,6 +9,9 @@ export interface Settings {
   languageCode: string;
   ttsRate: number;
   testDate: LocalDate | null;
+  isReminderOn: boolean;
+  /** Local time as HH:mm. */
+  reminderTime: string;
   hasCompletedOnboarding: boolean;
 }
 
@@ -17,5 +20,7 @@ export const DEFAULT_SETTINGS: Settings = {
   languageCode: ENGLISH_LANGUAGE_CODE,
   ttsRate: 1,
   testDate: null,
+  isReminderOn: false,
+  reminderTime: '19:00',
   hasCompletedOnboarding: false,
 };

@@ -10,6 +10,8 @@ export const SETTINGS_KEY: StorageKey<Settings> = {
     languageCode: z.string(),
     ttsRate: z.number().positive(),
     testDate: z.iso.date().nullable(),
+    isReminderOn: z.boolean(),
+    reminderTime: z.iso.time({ precision: -1 }),
     hasCompletedOnboarding: z.boolean(),
   }),
 };

@@ -1,0 +1,84 @@
+import { exportProgress, previewImport } from '@/stores/progressTransfer';
+import { launchStores } from '../support/device';
+import {
+  answerPracticeQuestion,
+  completeFreeMock,
+  getTopicQuestionIds,
+} from '../support/storeActions';
+
+function createFile(text) {
+  const bytes = new TextEncoder().encode(text);
+  return { sizeBytes: bytes.length, readBytes: async () => bytes };
+}
+
+async function exportSample() {
+  const app = await launchStores();
+  await app.setEntitlement('lifetime');
+  completeFreeMock(app.stores, 46);
+  app.stores.flags.getState().toggle('q-01-001');
+  app.stores.practice
+    .getState()
+    .start({ title: 'Practice', questionIds: getTopicQuestionIds(2, 10) });
+  answerPracticeQuestion(app.stores, true);
+  return exportProgress(app.stores, Date.now());
+}
+
+async function importText(text) {
+  const { stores } = await launchStores();
+  await stores.replaceProgress((await previewImport(createFile(text))).entries);
+  return stores;
+}
+
+test('an import restores mocks and the answers of an interrupted practice', async () => {
+  const stores = await importText(await exportSample());
+  expect(stores.progress.getState()).toMatchObject({
+    totalXp: 110,
+    bestMockScores: { 'mock-01': 46 },
+  });
+});
+
+test('an import restores flags', async () => {
+  const stores = await importText(await exportSample());
+  expect(stores.flags.getState().questionIds).toEqual(['q-01-001']);
+});
+
+test('an export holds no entitlement', async () => {
+  expect(await exportSample()).not.toMatch(/lifetime|entitlement/);
+});
+
+test('a file with an added entitlement is refused', async () => {
+  const file = JSON.parse(await exportSample());
+  file.values.entitlement = {
+    userId: 'a',
+    plan: 'lifetime',
+    status: 'active',
+    expiresAt: null,
+    lastCheckedAt: 0,
+  };
+  expect(await previewImport(createFile(JSON.stringify(file)))).toBe('damaged');
+});
+
+test('a file saved again with a BOM and CRLF imports', async () => {
+  const indentedText = JSON.stringify(JSON.parse(await exportSample()), null, 2);
+  const stores = await importText(`\uFEFF${indentedText.replaceAll('\n', '\r\n')}`);
+  expect(stores.progress.getState().totalXp).toBe(110);
+});
+
+test.each([
+  ['cut short', (text) => text.slice(0, -200), 'damaged'],
+  ['with a bad record', (text) => text.replace('"score":46', '"score":"x"'), 'damaged'],
+  [
+    'from a newer version',
+    (text) => text.replace('"formatVersion":1', '"formatVersion":2'),
+    'newerVersion',
+  ],
+  ['that is empty', () => '', 'wrongType'],
+])('a file %s is refused', async (_title, alterText, expectedFailure) => {
+  expect(await previewImport(createFile(alterText(await exportSample())))).toBe(expectedFailure);
+});
+
+test('a file over 25 MB is refused without being read', async () => {
+  const readBytes = jest.fn();
+  expect(await previewImport({ sizeBytes: 25_000_001, readBytes })).toBe('tooLarge');
+  expect(readBytes).not.toHaveBeenCalled();
+});

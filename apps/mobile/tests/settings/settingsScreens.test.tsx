@@ -1,0 +1,94 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { act, screen } from '@testing-library/react-native';
+import { StatusBar } from 'expo-status-bar';
+import { Platform } from 'react-native';
+import { openMenuItem, press, renderApp, restartApp } from '../support/renderApp';
+import { completePractice, getTopicQuestionIds } from '../support/storeActions';
+
+function earnThirtyXp({ stores }) {
+  completePractice(stores, getTopicQuestionIds(1, 3), 3);
+}
+
+async function pickDate(date) {
+  await act(async () => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, date));
+  if (Platform.OS === 'ios') await press('Save');
+}
+
+test('the dark theme gives a light status bar after a restart', async () => {
+  const app = await renderApp();
+  await openMenuItem('Settings');
+  await press('Dark', 'radio');
+  await restartApp(app);
+  expect(screen.UNSAFE_getByType(StatusBar).props.style).toBe('light');
+});
+
+test('a picked test date starts the countdown on Home', async () => {
+  const app = await renderApp();
+  await openMenuItem('Settings');
+  await press('Test date, Not set');
+  await pickDate(new Date(2027, 0, 19));
+  await restartApp(app);
+  expect(screen.getByText('9 days to go')).toBeOnTheScreen();
+});
+
+test.each([
+  ['2027-01-10', 'Your test is today'],
+  ['2027-01-09', 'Set a new test date'],
+])('Home words the test date %s', async (testDate, expectedLabel) => {
+  await renderApp({ prepare: ({ stores }) => stores.settings.getState().update({ testDate }) });
+  expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
+});
+
+test.each([
+  ['Reset everything', 'Total XP: 0'],
+  ['Keep my progress', 'Total XP: 30'],
+])('Reset progress, then "%s"', async (choice, expectedLabel) => {
+  await renderApp({ prepare: earnThirtyXp });
+  await openMenuItem('Settings');
+  await press(/^Reset progress/);
+  await press(choice);
+  await press('Back');
+  expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+test('a reset that cannot be saved says that nothing changed', async () => {
+  const app = await renderApp({ prepare: earnThirtyXp });
+  await openMenuItem('Settings');
+  await press(/^Reset progress/);
+  app.devSettings.setState({ isStorageFull: true });
+  await press('Reset everything');
+  expect(screen.getByRole('alert', { name: /nothing changed/ })).toBeOnTheScreen();
+});
+
+test('an exported file imports on another phone after a preview', async () => {
+  const oldPhone = await renderApp({ prepare: earnThirtyXp });
+  await openMenuItem('Settings');
+  await press(/^Export progress/);
+  screen.unmount();
+  const newPhone = await renderApp();
+  newPhone.services.fileTransfer.text = oldPhone.services.fileTransfer.text;
+  await openMenuItem('Settings');
+
+  await press(/^Import progress/);
+  expect(screen.getByLabelText('Answers: 3')).toBeOnTheScreen();
+  await press('Replace my progress');
+
+  await restartApp(newPhone);
+  expect(screen.getByLabelText('Total XP: 30')).toBeOnTheScreen();
+});
+
+test('importing another kind of file names the cause', async () => {
+  const app = await renderApp();
+  app.services.fileTransfer.text = 'name,hours\n';
+  await openMenuItem('Settings');
+  await press(/^Import progress/);
+  expect(screen.getByRole('alert', { name: /isn’t a progress file/ })).toBeOnTheScreen();
+});
+
+test('About says who made the content and that the app is independent', async () => {
+  await renderApp();
+  await openMenuItem('Settings');
+  await press(/^About/);
+  expect(screen.getByText(/model-written and model-reviewed/)).toBeOnTheScreen();
+  expect(screen.getByText(/independent of CITB, CSCS/)).toBeOnTheScreen();
+});
