@@ -52,15 +52,6 @@ export class AppStorage {
       this.queue.enqueue({ key: this.getFullKey(key), value });
   }
 
-  /** Resolves to the names of the progress keys, stored or still pending. */
-  async listProgressNames(): Promise<string[]> {
-    const { prefix } = this.generations;
-    const fullKeys = new Set([...this.queue.listPendingKeys(), ...(await this.store.getAllKeys())]);
-    return [...fullKeys]
-      .filter((key) => key.startsWith(prefix))
-      .map((key) => key.slice(prefix.length));
-  }
-
   /** Resolves to true when every requested write is stored. */
   flush(): Promise<boolean> {
     return this.queue.flush();

@@ -33,10 +33,6 @@ export class WriteQueue {
     return this.pendingWrites.filter((write) => write.key === key).at(-1);
   }
 
-  listPendingKeys(): string[] {
-    return this.pendingWrites.map((write) => write.key);
-  }
-
   /** Resolves to true when every pending write is stored, and to false when one failed. */
   flush(): Promise<boolean> {
     this.activeFlush ??= Promise.resolve().then(() => this.writePending());

@@ -1,9 +1,12 @@
 import { FLAGS_KEY } from './attemptKeys';
+import { CARDS_KEY } from './cardKeys';
+import { GUIDE_PROGRESS_KEY, HIGHLIGHTS_KEY } from './guideKeys';
 import type { StorageKey } from './storageKey';
 
-const PORTABLE_KEYS: StorageKey<unknown>[] = [FLAGS_KEY];
-
-/** Returns the key of a progress value that a progress file carries beside the history. */
-export function findPortableKey(name: string): StorageKey<unknown> | undefined {
-  return PORTABLE_KEYS.find((key) => key.name === name);
-}
+/** The progress values that a progress file carries beside the history. */
+export const PORTABLE_KEYS: StorageKey<unknown>[] = [
+  FLAGS_KEY,
+  CARDS_KEY,
+  GUIDE_PROGRESS_KEY,
+  HIGHLIGHTS_KEY,
+];

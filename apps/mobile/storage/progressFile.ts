@@ -6,7 +6,7 @@ import {
   type HistorySummary,
 } from '@/domain/history';
 import { getRecordKey, historyRecordSchema, SUMMARY_KEY } from './historyKeys';
-import { findPortableKey } from './portableKeys';
+import { PORTABLE_KEYS } from './portableKeys';
 import { STORAGE_FORMAT_VERSION } from './serialization';
 import type { StorageEntry } from './storageKey';
 
@@ -44,7 +44,7 @@ export function serializeProgressFile(file: ProgressFile): string {
 async function createPreview(json: unknown): Promise<ImportPreview> {
   const { exportedAt, records, values } = bodySchema.parse(json);
   const entries: StorageEntry[] = Object.entries(values).map(([name, value]) => {
-    const key = findPortableKey(name);
+    const key = PORTABLE_KEYS.find((candidate) => candidate.name === name);
     if (!key) throw new Error(`The progress file has an unknown value "${name}"`);
     return { key, value: key.schema.parse(value) };
   });

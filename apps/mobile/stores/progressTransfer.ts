@@ -3,7 +3,7 @@ import type { HistoryRecord } from '@/domain/history';
 import { finishPracticeAttempt } from '@/domain/practice';
 import type { PickedFile } from '@/services/fileTransfer';
 import { getRecordKey } from '@/storage/historyKeys';
-import { findPortableKey } from '@/storage/portableKeys';
+import { PORTABLE_KEYS } from '@/storage/portableKeys';
 import {
   MAX_PROGRESS_FILE_MEGABYTES,
   parseProgressFile,
@@ -33,10 +33,9 @@ async function readRecords(
 
 async function readPortableValues({ storage }: Stores): Promise<Record<string, unknown>> {
   const values: Record<string, unknown> = {};
-  for (const name of await storage.listProgressNames()) {
-    const key = findPortableKey(name);
-    const value = key && (await storage.read(key));
-    if (value) values[name] = value;
+  for (const key of PORTABLE_KEYS) {
+    const value = await storage.read(key);
+    if (value) values[key.name] = value;
   }
   return values;
 }
