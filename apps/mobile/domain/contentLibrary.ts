@@ -2,27 +2,37 @@ import type {
   BundledContent,
   ChapterSummary,
   GuideChapter,
-  GuidePack,
   MockExam,
   Question,
-  QuestionPack,
   QuestionSummary,
   Topic,
 } from '@hardhat-ready/content';
 import { computeOnce, groupItems, indexById } from './collections';
 import { isUnlocked } from './entitlement';
 
-export interface EnglishPacks {
-  questions?: QuestionPack;
-  guide?: GuidePack;
-}
-
-/** Look-ups over the English content. A topic's text is loaded on first use. */
-export interface ContentLibrary {
-  topics: Topic[];
+/** What the app needs at launch. It holds no question or chapter text. */
+export interface ContentSummaries {
   mockExams: MockExam[];
   questionSummaries: QuestionSummary[];
   chapterSummaries: ChapterSummary[];
+}
+
+/** A downloaded pack, read on demand. */
+export interface InstalledPack {
+  version: number;
+  getSummaries(): Partial<ContentSummaries>;
+  /** `Item` must be the item type of the pack's kind. */
+  findItem<Item>(id: string): Item | undefined;
+}
+
+export interface EnglishPacks {
+  questions?: InstalledPack;
+  guide?: InstalledPack;
+}
+
+/** Look-ups over the English content. A topic's text is loaded on first use. */
+export interface ContentLibrary extends ContentSummaries {
+  topics: Topic[];
   getTopic(topicId: number): Topic;
   getTopicQuestions(topicId: number): QuestionSummary[];
   getUnlockedQuestions(isPremium: boolean): QuestionSummary[];
@@ -44,8 +54,11 @@ export function createContentLibrary(
   bundle: BundledContent,
   packs: EnglishPacks = {},
 ): ContentLibrary {
-  const questionSummaries = packs.questions?.questions ?? bundle.questionSummaries;
-  const chapterSummaries = packs.guide?.chapters ?? bundle.chapterSummaries;
+  const { mockExams, questionSummaries, chapterSummaries } = {
+    ...bundle,
+    ...packs.questions?.getSummaries(),
+    ...packs.guide?.getSummaries(),
+  };
   const getSummariesById = computeOnce(() => indexById(questionSummaries));
   const getSummariesByTopic = computeOnce(() =>
     groupItems(questionSummaries, (question) => question.topicId),
@@ -63,17 +76,27 @@ export function createContentLibrary(
 
   function getQuestion(questionId: string): Question {
     const { topicId } = getQuestionSummary(questionId);
-    return requireItem(packs.questions?.questions ?? bundle.loadQuestions(topicId), questionId);
+    return (
+      packs.questions?.findItem(questionId) ??
+      requireItem(bundle.loadQuestions(topicId), questionId)
+    );
+  }
+
+  function getChapter(chapterId: string): GuideChapter {
+    const { topicId } = requireItem(chapterSummaries, chapterId);
+    return packs.guide?.findItem(chapterId) ?? requireItem(bundle.loadChapters(topicId), chapterId);
   }
 
   function getChapters(topicId: number): GuideChapter[] {
-    const packChapters = packs.guide?.chapters.filter((chapter) => chapter.topicId === topicId);
-    return packChapters ?? bundle.loadChapters(topicId);
+    if (!packs.guide) return bundle.loadChapters(topicId);
+    return chapterSummaries
+      .filter((chapter) => chapter.topicId === topicId)
+      .map((chapter) => getChapter(chapter.id));
   }
 
   return {
     topics: bundle.topics,
-    mockExams: packs.questions?.mockExams ?? bundle.mockExams,
+    mockExams,
     questionSummaries,
     chapterSummaries,
     getTopic: (topicId) => requireItem(bundle.topics, topicId),
@@ -86,7 +109,6 @@ export function createContentLibrary(
     getQuestionSummary,
     getQuestion,
     getChapters,
-    getChapter: (chapterId) =>
-      requireItem(getChapters(requireItem(chapterSummaries, chapterId).topicId), chapterId),
+    getChapter,
   };
 }

@@ -1,5 +1,6 @@
 // The zod schemas have their own entry point, so that app launch does not evaluate them.
 export * from './mockRules';
+export * from './summaries';
 export * from './translation';
 export type * from './types';
 

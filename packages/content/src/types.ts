@@ -23,7 +23,7 @@ export type TranslationPack = z.infer<typeof schemas.translationPackSchema>;
 export type Pack = z.infer<typeof schemas.packSchema>;
 
 /** The fields needed to count and select questions without loading their text. */
-export type QuestionSummary = Pick<Question, 'id' | 'topicId' | 'caseStudyId'>;
+export type QuestionSummary = Pick<Question, 'id' | 'topicId' | 'difficulty' | 'caseStudyId'>;
 
 export type ChapterSummary = Pick<GuideChapter, 'id' | 'topicId' | 'isFree'>;
 

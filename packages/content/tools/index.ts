@@ -1,1 +1,2 @@
 export { buildPacks, listImageIds } from './packs';
+export { publishPack } from './publishing';

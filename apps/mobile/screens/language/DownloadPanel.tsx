@@ -1,0 +1,112 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
+import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
+import CheckCircleIcon from 'react-native-heroicons/solid/CheckCircleIcon';
+import ExclamationCircleIcon from 'react-native-heroicons/solid/ExclamationCircleIcon';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { useStores } from '@/contexts/AppContext';
+import type { StudyLanguage } from '@/domain/studyLanguages';
+import { useIsCompact } from '@/hooks/useIsCompact';
+import { useLibrary } from '@/hooks/useLibrary';
+import { announceText } from '@/services/feedback';
+import { FAILURE_MESSAGES, getDownloadDetail, getDownloadTitle } from './downloadText';
+
+const PROGRESS_COLORS = {
+  downloading: 'primary',
+  interrupted: 'textSecondary',
+  failed: 'error',
+} as const;
+
+interface DownloadPanelProps {
+  language: StudyLanguage;
+  onDelete(): void;
+}
+
+/** Returns the title of the button that starts a download, or null when there is none to start. */
+function getActionTitle({ download, isInstalled, hasUpdate }: StudyLanguage): string | null {
+  if (download?.status === 'downloading') return null;
+  if (download) return download.status === 'failed' ? 'Retry' : 'Resume';
+  if (!isInstalled) return 'Download';
+  return hasUpdate ? 'Update' : null;
+}
+
+export function DownloadPanel({ language, onDelete }: DownloadPanelProps): ReactElement {
+  const { packs } = useStores();
+  const isCompact = useIsCompact();
+  const bundledTopicCount = useLibrary().topics.filter((topic) => topic.isFree).length;
+  const { code, name, download, isInstalled } = language;
+  const actionTitle = getActionTitle(language);
+
+  async function startDownload(): Promise<void> {
+    await packs.getState().downloadLanguage(code);
+    const { downloads, installedVersions } = packs.getState();
+    const result = downloads[code];
+    if (result?.status === 'failed') announceText(FAILURE_MESSAGES[result.failure]);
+    else if (code in installedVersions) announceText(`${name} is ready to use offline`);
+  }
+
+  const actionButton = actionTitle && (
+    <Button
+      title={actionTitle}
+      label={`${actionTitle} ${name}`}
+      variant="secondary"
+      size="small"
+      onPress={() => void startDownload()}
+    />
+  );
+  return (
+    <Column gap="sm" style={styles.panel}>
+      <Row gap="sm">
+        {isInstalled && !download && !actionTitle && (
+          <Icon icon={CheckCircleIcon} size={24} color="success" />
+        )}
+        <Column gap="none" isFlexible accessible>
+          <Text variant="captionStrong">{getDownloadTitle(language, bundledTopicCount)}</Text>
+          <Text variant="caption" color="textSecondary">
+            {getDownloadDetail(language)}
+          </Text>
+        </Column>
+        {!isCompact && actionButton}
+        {download && (
+          <IconButton
+            icon={XMarkIcon}
+            color="textSecondary"
+            label={`Cancel ${name} download`}
+            onPress={() => packs.getState().cancelDownload(code)}
+          />
+        )}
+        {isInstalled && !download && (
+          <IconButton
+            icon={TrashIcon}
+            color="textSecondary"
+            label={`Delete ${name}`}
+            onPress={onDelete}
+          />
+        )}
+      </Row>
+      {download && (
+        <ProgressBar fraction={download.percent / 100} color={PROGRESS_COLORS[download.status]} />
+      )}
+      {download?.status === 'failed' && (
+        <Notice
+          tone="error"
+          icon={ExclamationCircleIcon}
+          text={FAILURE_MESSAGES[download.failure]}
+        />
+      )}
+      {isCompact && actionButton}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingVertical: SPACING.md, paddingHorizontal: 14 },
+});

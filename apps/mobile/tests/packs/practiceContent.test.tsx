@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+import {
+  createPackDevice,
+  createQuestionPack,
+  downloadLanguage,
+  FIRST_QUESTION,
+  getFirstStem,
+} from '../support/packs';
+import { advanceTime, backgroundApp, press, renderApp } from '../support/renderApp';
+import { getShownQuestion, startPractice } from '../support/screenActions';
+
+async function renderInRomanian() {
+  return renderApp({
+    device: createPackDevice(),
+    async prepare(launch) {
+      launch.stores.packs.getState().selectLanguage('ro');
+      await downloadLanguage(launch);
+      jest.spyOn(launch.services.packs.files, 'readText');
+      jest.spyOn(launch.services.content.languages[0], 'loadPack');
+    },
+  });
+}
+
+async function publishDuringPractice() {
+  const app = await renderApp({ device: createPackDevice() });
+  await startPractice();
+  app.services.packs.server.publish(createQuestionPack({ stem: 'Corrected stem?' }));
+  await backgroundApp(app, 1000);
+  await advanceTime(1000);
+  return app;
+}
+
+test('launches to Home without reading a language pack', async () => {
+  const { services } = await renderInRomanian();
+
+  expect(services.packs.files.readText).not.toHaveBeenCalled();
+  expect(services.content.languages[0].loadPack).not.toHaveBeenCalled();
+});
+
+test('shows a practice question in the downloaded language', async () => {
+  const app = await renderInRomanian();
+
+  await startPractice();
+
+  expect(screen.getByText(`[ro 1] ${getShownQuestion(app, 'practice').stem}`)).toBeOnTheScreen();
+});
+
+test('shows the English after one tap', async () => {
+  const app = await renderInRomanian();
+  await startPractice();
+
+  await press('Show English');
+
+  expect(screen.getByText(getShownQuestion(app, 'practice').stem)).toBeOnTheScreen();
+});
+
+test('defers an English update while a practice screen is open', async () => {
+  const app = await publishDuringPractice();
+
+  expect(getFirstStem(app)).toBe(FIRST_QUESTION.stem);
+});
+
+test('applies a deferred English update when the practice screen closes', async () => {
+  const app = await publishDuringPractice();
+
+  await press('Close');
+
+  expect(getFirstStem(app)).toBe('Corrected stem?');
+});

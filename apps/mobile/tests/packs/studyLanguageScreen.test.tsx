@@ -1,0 +1,107 @@
+import { act, screen } from '@testing-library/react-native';
+import { createPackDevice, createTranslationPack } from '../support/packs';
+import { backgroundApp, mountApp, press, restartApp } from '../support/renderApp';
+
+const LITHUANIAN_PACK = createTranslationPack({ code: 'lt', name: 'Lietuvių' });
+
+async function openLanguageScreen(device = createPackDevice()) {
+  const app = await mountApp(device);
+  await press(/^Study language/);
+  return app;
+}
+
+test('labels a translation as model-translated', async () => {
+  await openLanguageScreen();
+
+  expect(screen.getByText('Romanian · Model-translated')).toBeOnTheScreen();
+});
+
+test('shows the download size from the manifest', async () => {
+  const device = createPackDevice([]);
+  device.services.packs.server.publish(createTranslationPack(), { sizeBytes: 1_240_000 });
+
+  await openLanguageScreen(device);
+
+  expect(screen.getByText('Get every topic · 1.2 MB')).toBeOnTheScreen();
+});
+
+test('selects a bundled language while offline', async () => {
+  const device = createPackDevice();
+  device.devSettings.setState({ isOffline: true });
+  await openLanguageScreen(device);
+
+  await press(/^Română/, 'radio');
+  await press('Done');
+
+  expect(screen.getByText('Română · Download to get every topic')).toBeOnTheScreen();
+});
+
+test('shows the offline message when a download starts offline', async () => {
+  const app = await openLanguageScreen();
+  act(() => app.devSettings.setState({ isOffline: true }));
+
+  await press('Download Română');
+
+  expect(screen.getByText("You're offline — try again when connected")).toBeOnTheScreen();
+});
+
+test('shows its own message when the disk is full', async () => {
+  const app = await openLanguageScreen();
+  act(() => app.devSettings.setState({ isStorageFull: true }));
+
+  await press('Download Română');
+
+  expect(screen.getByText(/^Your phone is out of space/)).toBeOnTheScreen();
+});
+
+test('offers Download again after a cancellation', async () => {
+  const app = await openLanguageScreen();
+  app.services.packs.server.stallPercent = 50;
+  await press('Download Română');
+
+  await press('Cancel Română download');
+
+  expect(screen.getByRole('button', { name: 'Download Română' })).toBeOnTheScreen();
+});
+
+test('completes an interrupted download after a restart, with no tap', async () => {
+  const app = await openLanguageScreen();
+  app.services.packs.server.stallPercent = 50;
+  await press('Download Română');
+  app.services.packs.server.stallPercent = 100;
+
+  await restartApp(app);
+  await press(/^Study language/);
+
+  expect(screen.getByText('Downloaded')).toBeOnTheScreen();
+});
+
+test('downloads a language that is only in the manifest when it is selected', async () => {
+  await openLanguageScreen(createPackDevice([LITHUANIAN_PACK]));
+
+  await press('Lietuvių, Model-translated', 'radio');
+
+  expect(screen.getByRole('button', { name: 'Delete Lietuvių' })).toBeOnTheScreen();
+});
+
+test('installs a newer version through Update', async () => {
+  const app = await openLanguageScreen();
+  await press('Download Română');
+  app.services.packs.server.publish(createTranslationPack({ version: 2 }));
+  await backgroundApp(app, 1000);
+
+  await press('Update Română');
+
+  expect(app.stores.packs.getState().installedVersions).toEqual({ ro: 2 });
+});
+
+test('returns to English when the language in use is deleted', async () => {
+  await openLanguageScreen();
+  await press(/^Română/, 'radio');
+  await press('Download Română');
+
+  await press('Delete Română');
+  await press('Delete download');
+
+  expect(screen.getByRole('radio', { name: /^English/ })).toBeChecked();
+});
