@@ -1,0 +1,69 @@
+import { useCallback, type ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { useTheme } from '@/contexts/ThemeContext';
+import {
+  answerQuestion,
+  countLives,
+  getQuestionPoints,
+  getTimeLimitMs,
+  hasNextQuestion,
+  LIFE_COUNT,
+  showNextQuestion,
+  type QuickFireRound,
+} from '@/domain/games/quickFire';
+import { getItemAt } from '@/domain/games/round';
+import { useTranslate } from '@/hooks/useTranslate';
+import { Feedback } from '../round/Feedback';
+import type { BoardProps } from '../round/gameDefinition';
+import { LifeRow, StatusStrip } from '../round/StatusStrip';
+import { TimerBar } from '../round/TimerBar';
+import { QuickFireQuestion } from './QuickFireQuestion';
+
+export function QuickFireBoard({ round, updateRound }: BoardProps<QuickFireRound>): ReactElement {
+  const { colors } = useTheme();
+  const translate = useTranslate();
+  const { questions, questionIndex, remainingMs, mistake, shuffleSeed } = round;
+  const question = getItemAt(questions, questionIndex);
+  const chooseOption = useCallback(
+    (optionIndex: number) => updateRound((current) => answerQuestion(current, optionIndex)),
+    [updateRound],
+  );
+
+  const strip = (
+    <StatusStrip gameId="quickFire" text={`Question ${questionIndex + 1} of ${questions.length}`}>
+      <LifeRow lifeCount={countLives(round)} maxCount={LIFE_COUNT} />
+    </StatusStrip>
+  );
+  const footer = mistake && (
+    <>
+      <Feedback
+        tone="error"
+        title={mistake.chosenIndex === null ? 'Out of time: a life lost' : 'Not quite: a life lost'}
+        text={translate(question).explanation}
+      />
+      <Button
+        title={hasNextQuestion(round) ? 'Next question' : 'See results'}
+        onPress={() => updateRound(showNextQuestion)}
+      />
+    </>
+  );
+  return (
+    <Screen header={strip} footer={footer} contentKey={question.id}>
+      {remainingMs !== null && !mistake && (
+        <TimerBar
+          remainingMs={remainingMs}
+          durationMs={getTimeLimitMs(questionIndex)}
+          color={colors.warningFill}
+        />
+      )}
+      <QuickFireQuestion
+        question={question}
+        points={getQuestionPoints(questionIndex)}
+        shuffleSeed={shuffleSeed}
+        mistake={mistake}
+        onChoose={chooseOption}
+      />
+    </Screen>
+  );
+}

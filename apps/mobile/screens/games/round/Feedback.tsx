@@ -1,0 +1,50 @@
+import { useEffect, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import CheckCircleIcon from 'react-native-heroicons/solid/CheckCircleIcon';
+import LightBulbIcon from 'react-native-heroicons/solid/LightBulbIcon';
+import XCircleIcon from 'react-native-heroicons/solid/XCircleIcon';
+import { RuleCitation } from '@/components/RuleCitation';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { announceText } from '@/services/feedback';
+
+const ICONS = { primary: LightBulbIcon, success: CheckCircleIcon, error: XCircleIcon };
+/** Longer feedback scrolls, so that the board stays in view. */
+const MAX_WINDOW_FRACTION = 0.26;
+
+export interface FeedbackProps {
+  tone: keyof typeof ICONS;
+  title: string;
+  text?: string;
+  ruleCitation?: string;
+}
+
+/** A hint or verdict for a board's footer. It is announced when it changes. */
+export function Feedback({ tone, title, text, ruleCitation }: FeedbackProps): ReactElement {
+  const { height } = useWindowDimensions();
+  const announcement = text ? `${title}. ${text}` : title;
+  useEffect(() => announceText(announcement), [announcement]);
+  return (
+    <ScrollView
+      key={announcement}
+      persistentScrollbar
+      style={{ maxHeight: height * MAX_WINDOW_FRACTION }}
+      contentContainerStyle={styles.content}
+    >
+      <Row gap="sm">
+        <Icon icon={ICONS[tone]} size={22} color={tone} />
+        <Text variant="bodyStrong" color={tone} maxFontSizeMultiplier={1.5}>
+          {title}
+        </Text>
+      </Row>
+      {text && <Text variant="caption">{text}</Text>}
+      {ruleCitation && <RuleCitation citation={ruleCitation} />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.xs },
+});

@@ -1,0 +1,81 @@
+import type { FillInRule } from '@hardhat-ready/content';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { TopicBadge } from '@/components/TopicBadge';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { GAME_COLORS } from '@/constants/gameColors';
+import { SPACING } from '@/constants/theme';
+import {
+  fillRuleText,
+  findNextBlank,
+  getTileTexts,
+  splitRuleText,
+  type FillInRound,
+  type RuleToken,
+} from '@/domain/games/ruleFillIn';
+import { RuleBlank } from './RuleBlank';
+
+interface RuleSentenceProps {
+  /** In the language to display. */
+  rule: FillInRule;
+  round: FillInRound;
+  onClearBlank(blankIndex: number): void;
+}
+
+/** Words are separate views, so screen readers get the whole sentence from the heading. */
+export function RuleSentence({ rule, round, onClearBlank }: RuleSentenceProps): ReactElement {
+  const tileTexts = getTileTexts(rule);
+  const blankTexts = round.blankTiles.map((tile) => (tile === null ? undefined : tileTexts[tile]));
+  const spokenTexts = blankTexts.map((text) => text ?? 'blank');
+  const nextBlankIndex = findNextBlank(round, rule.text);
+
+  function renderToken(token: RuleToken, tokenIndex: number): ReactElement {
+    if ('word' in token) {
+      return (
+        <Text key={tokenIndex} aria-hidden variant="question">
+          {token.word}
+        </Text>
+      );
+    }
+    const { blankIndex } = token;
+    const verdict = round.blankTiles[blankIndex] === blankIndex ? 'correct' : 'wrong';
+    return (
+      <RuleBlank
+        key={tokenIndex}
+        text={blankTexts[blankIndex]}
+        isNext={blankIndex === nextBlankIndex}
+        verdict={round.isRevealed ? verdict : null}
+        onClear={() => onClearBlank(blankIndex)}
+      />
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Row accessible role="heading" aria-label={fillRuleText(rule, spokenTexts)}>
+        <TopicBadge topicId={rule.topicId} />
+      </Row>
+      <Row gap="none" style={styles.sentence}>
+        {splitRuleText(rule.text).map((tokens, groupIndex) => (
+          <Row key={groupIndex} gap="none" style={styles.group}>
+            {tokens.map(renderToken)}
+          </Row>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, borderTopWidth: 6, borderTopColor: GAME_COLORS.ruleFillIn },
+  sentence: {
+    flexGrow: 1,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: 6,
+    rowGap: SPACING.xs,
+  },
+  group: { maxWidth: '100%' },
+});

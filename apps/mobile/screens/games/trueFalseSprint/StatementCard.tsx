@@ -1,0 +1,102 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import CheckIcon from 'react-native-heroicons/mini/CheckIcon';
+import XMarkIcon from 'react-native-heroicons/mini/XMarkIcon';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  ZoomIn,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { TopicBadge } from '@/components/TopicBadge';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { MOTION_DURATION_MS, RADIUS, SPACING } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+
+const ACTIVATION_DISTANCE = 10;
+const SWIPE_DISTANCE = 80;
+const DEGREES_PER_POINT = 0.05;
+
+interface StatementCardProps {
+  text: string;
+  topicId: number;
+  isMissed: boolean;
+  onAnswer(isTrue: boolean): void;
+}
+
+/** Memoised, because its board renders on every timer tick. */
+export const StatementCard = memo(function StatementCard({
+  text,
+  topicId,
+  isMissed,
+  onAnswer,
+}: StatementCardProps): ReactElement {
+  const { colors } = useTheme();
+  const translateX = useSharedValue(0);
+  const swipe = Gesture.Pan()
+    .withTestId('statement-swipe')
+    .enabled(!isMissed)
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onUpdate(({ translationX }) => translateX.set(translationX))
+    .onEnd(({ translationX }, isCompleted) => {
+      translateX.set(withTiming(0, { duration: MOTION_DURATION_MS }));
+      if (isCompleted && Math.abs(translationX) >= SWIPE_DISTANCE) {
+        scheduleOnRN(onAnswer, translationX > 0);
+      }
+    });
+  const cardStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: translateX.get() },
+      { rotate: `${translateX.get() * DEGREES_PER_POINT}deg` },
+    ],
+  }));
+  const trueStampStyle = useAnimatedStyle(() => ({
+    opacity: clamp(translateX.get() / SWIPE_DISTANCE, 0, 1),
+  }));
+  const falseStampStyle = useAnimatedStyle(() => ({
+    opacity: clamp(-translateX.get() / SWIPE_DISTANCE, 0, 1),
+  }));
+
+  return (
+    <View style={styles.layer}>
+      <Card style={[styles.deck, styles.leftDeck]} />
+      <Card style={[styles.deck, styles.rightDeck]} />
+      <Animated.View entering={ZoomIn.duration(MOTION_DURATION_MS)} style={styles.layer}>
+        <GestureDetector gesture={swipe} touchAction="pan-y">
+          <Animated.View style={[styles.layer, cardStyle]}>
+            <Card style={[styles.card, isMissed && { borderColor: colors.error }]}>
+              <TopicBadge topicId={topicId} />
+              <Text role="heading" variant="question" isCentered style={styles.statement}>
+                {text}
+              </Text>
+              <Row aria-hidden style={styles.stamps}>
+                <Animated.View style={trueStampStyle}>
+                  <Badge tone="success" icon={CheckIcon} text="True" />
+                </Animated.View>
+                <Animated.View style={falseStampStyle}>
+                  <Badge tone="error" icon={XMarkIcon} text="False" />
+                </Animated.View>
+              </Row>
+            </Card>
+          </Animated.View>
+        </GestureDetector>
+      </Animated.View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  layer: { flexGrow: 1 },
+  deck: { position: 'absolute', inset: SPACING.xs, borderRadius: RADIUS.lg },
+  leftDeck: { transform: [{ rotate: '-2.5deg' }] },
+  rightDeck: { transform: [{ rotate: '2deg' }] },
+  card: { flexGrow: 1, justifyContent: 'space-between', borderWidth: 2, borderRadius: RADIUS.lg },
+  statement: { fontSize: 24, lineHeight: 32 },
+  stamps: { justifyContent: 'space-between' },
+});

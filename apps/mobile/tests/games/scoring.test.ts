@@ -1,0 +1,286 @@
+import { bundledContent } from '@hardhat-ready/content/bundle';
+import * as hazardSpot from '@/domain/games/hazardSpot';
+import * as quickFire from '@/domain/games/quickFire';
+import * as fillIn from '@/domain/games/ruleFillIn';
+import * as signMatch from '@/domain/games/signMatch';
+import * as ppe from '@/domain/games/sortThePpe';
+import * as sprint from '@/domain/games/trueFalseSprint';
+import { createSeededRandom, shuffleItems } from '@/domain/random';
+import { library } from '../support/device';
+
+const games = bundledContent.loadGames();
+const signs = bundledContent.loadImages().filter(({ kind }) => kind === 'sign');
+const SKY_POINTS = [20, 60, 100, 140].map((x) => ({ x, y: 2 }));
+
+function createSetup(seed = 'test', options = {}) {
+  return { random: createSeededRandom(seed), isUntimed: false, isDescribed: false, ...options };
+}
+
+function pickItem(items, random) {
+  return items[Math.floor(random() * items.length)];
+}
+
+function getUnmatchedSigns(round) {
+  return round.boards[round.boardIndex].signs.filter(
+    ({ id }) => !round.matchedSignIds.includes(id),
+  );
+}
+
+function getHiddenHazards(round) {
+  return hazardSpot.getHiddenHazards(hazardSpot.getCurrentSearch(round));
+}
+
+// Each `playTurn` makes the right move, or a random one when it is given `random`.
+const PLAYERS = {
+  signMatch: {
+    createRound: (setup) => signMatch.createSignMatchRound(signs, setup),
+    playTurn(round, random) {
+      const unmatchedSigns = getUnmatchedSigns(round);
+      const meaning = random ? pickItem(unmatchedSigns, random) : unmatchedSigns[0];
+      return signMatch.pairSign(round, unmatchedSigns[0], meaning.id);
+    },
+  },
+  trueFalseSprint: {
+    createRound: (setup) => sprint.createSprintRound(games.statements, setup),
+    playTurn(round, random) {
+      if (round.isRevealed) return sprint.showNextStatement(round);
+      const isTrue = random ? random() < 0.5 : round.statements[round.statementIndex].isTrue;
+      return sprint.advanceSprintTimer(sprint.answerStatement(round, isTrue), random ? 400 : 3600);
+    },
+  },
+  hazardSpot: {
+    createRound: (setup) => hazardSpot.createHazardSpotRound(games, setup),
+    playTurn(round, random) {
+      const [hazard] = getHiddenHazards(round);
+      if (!hazard) return hazardSpot.showNextScene(round);
+      return hazardSpot.tapScene(round, random ? { x: random() * 360, y: random() * 420 } : hazard);
+    },
+  },
+  describedHazardSpot: {
+    createRound: (setup) => hazardSpot.createHazardSpotRound(games, setup),
+    playTurn(round, random) {
+      const [hazard] = getHiddenHazards(round);
+      if (!hazard) return hazardSpot.showNextScene(round);
+      const options = hazardSpot.getCurrentSearch(round).adviceOptions[hazard.id];
+      return hazardSpot.chooseAdvice(round, random ? pickItem(options, random) : hazard);
+    },
+  },
+  sortThePpe: {
+    createRound: (setup) => ppe.createPpeRound(games, setup),
+    playTurn(round, random) {
+      const entry = round.kits[round.kitIndex].entries[round.sortedEntries.length];
+      if (!entry) return ppe.showNextJob(round);
+      return ppe.sortKitEntry(round, entry, random ? random() < 0.5 : entry.placement.isWorn);
+    },
+  },
+  ruleFillIn: {
+    createRound: (setup) => fillIn.createFillInRound(games.rules, setup),
+    playTurn(round, random) {
+      const tiles = random
+        ? shuffleItems(round.puzzles[round.puzzleIndex].tileOrder, random)
+        : [0, 1];
+      return fillIn.showNextRule(checkTiles(round, tiles.slice(0, 2)));
+    },
+  },
+  quickFire: {
+    createRound: (setup) =>
+      quickFire.createQuickFireRound(
+        quickFire.selectShortQuestions(library, false, setup.random),
+        setup,
+      ),
+    playTurn(round, random) {
+      if (round.mistake) return quickFire.showNextQuestion(round);
+      const { options, correctIndex } = round.questions[round.questionIndex];
+      return quickFire.answerQuestion(
+        round,
+        random ? pickItem([...options.keys()], random) : correctIndex,
+      );
+    },
+  },
+};
+
+function checkTiles(round, tiles) {
+  return fillIn.checkRule(
+    tiles.reduce((next, tile, index) => fillIn.setBlank(next, index, tile), round),
+  );
+}
+
+function playTurns(name, turnCount, setup = createSetup(), random = undefined) {
+  let round = PLAYERS[name].createRound(setup);
+  for (let turn = 0; turn < turnCount && !round.isOver; turn++) {
+    round = PLAYERS[name].playTurn(round, random);
+  }
+  return round;
+}
+
+function getRandomScores(name) {
+  return Array.from({ length: 200 }, (_, index) => {
+    const setup = createSetup(`seed-${index}`);
+    return playTurns(name, Infinity, setup, setup.random).tally.score;
+  });
+}
+
+describe.each(Object.keys(PLAYERS))('%s', (name) => {
+  test('scores from 480 to 560 for a round with no mistake', () => {
+    const { score } = playTurns(name, Infinity).tally;
+    expect(score).toBeGreaterThanOrEqual(480);
+    expect(score).toBeLessThanOrEqual(560);
+  });
+
+  test('averages under 100 over 200 random rounds', () => {
+    expect(getRandomScores(name).reduce((sum, score) => sum + score) / 200).toBeLessThan(100);
+  });
+
+  test('never scores below 0 over 200 random rounds', () => {
+    expect(Math.min(...getRandomScores(name))).toBeGreaterThanOrEqual(0);
+  });
+});
+
+describe('Sign Match', () => {
+  function missFirstSign(round) {
+    const [sign, otherSign] = getUnmatchedSigns(round);
+    return signMatch.pairSign(round, sign, otherSign.id);
+  }
+
+  function getBoardSignIds(roundCount) {
+    return Array.from({ length: roundCount }, (_, index) =>
+      playTurns('signMatch', 0, createSetup(`seed-${index}`)).boards.map((board) =>
+        board.signs.map(({ id }) => id),
+      ),
+    ).flat();
+  }
+
+  test('scores 10, 20, 30, 40 and 40 for five pairs in a row', () => {
+    expect(playTurns('signMatch', 5).tally.score).toBe(140);
+  });
+
+  test('takes 10 points and the combo for a miss', () => {
+    expect(missFirstSign(playTurns('signMatch', 2)).tally).toMatchObject({
+      score: 20,
+      comboLength: 0,
+    });
+  });
+
+  test('scores nothing for a sign paired after a miss', () => {
+    const round = PLAYERS.signMatch.playTurn(missFirstSign(playTurns('signMatch', 2)));
+    expect(round.tally.score).toBe(20);
+  });
+
+  test.each([
+    ['sign-w002', 'pictogram-ghs01'],
+    ['sign-w021', 'pictogram-ghs02'],
+    ['sign-w023', 'pictogram-ghs05'],
+    ['sign-w016', 'pictogram-ghs06'],
+    ['sign-m016', 'sign-m017'],
+  ])('never puts %s and %s on one board', (firstId, secondId) => {
+    const boards = getBoardSignIds(500);
+    expect(boards.filter((ids) => ids.includes(firstId) && ids.includes(secondId))).toEqual([]);
+  });
+
+  test('deals every sign over 100 rounds', () => {
+    expect(new Set(getBoardSignIds(100).flat()).size).toBe(signs.length);
+  });
+});
+
+describe('True/False Sprint', () => {
+  function answerWrongly(round) {
+    return sprint.answerStatement(round, !round.statements[round.statementIndex].isTrue);
+  }
+
+  test('doubles the points after 3 right answers', () => {
+    expect(playTurns('trueFalseSprint', 4).tally.score).toBe(50);
+  });
+
+  test('takes 20 points for a wrong answer', () => {
+    expect(answerWrongly(playTurns('trueFalseSprint', 4)).tally.score).toBe(30);
+  });
+
+  test('stops the timer while a wrong answer is explained', () => {
+    const round = answerWrongly(playTurns('trueFalseSprint', 0));
+    expect(sprint.advanceSprintTimer(round, 5000).remainingMs).toBe(60_000);
+  });
+
+  test('ends an untimed round after 18 statements', () => {
+    const round = playTurns('trueFalseSprint', Infinity, createSetup('test', { isUntimed: true }));
+    expect(round.tally.correctCount).toBe(18);
+  });
+});
+
+describe('Hazard Spot', () => {
+  test('scores 45 once for a hazard tapped twice', () => {
+    const round = playTurns('hazardSpot', 1);
+    expect(hazardSpot.tapScene(round, round.searches[0].hazards[0]).tally.score).toBe(45);
+  });
+
+  test('takes 25 points once for a wrong spot tapped twice', () => {
+    const round = [SKY_POINTS[0], SKY_POINTS[0]].reduce(
+      hazardSpot.tapScene,
+      playTurns('hazardSpot', 2),
+    );
+    expect(round.tally.score).toBe(65);
+  });
+
+  test('reveals the hidden hazards after 4 wrong taps', () => {
+    const round = SKY_POINTS.reduce(hazardSpot.tapScene, playTurns('hazardSpot', 0));
+    expect(getHiddenHazards(round)).toEqual([]);
+  });
+
+  test('scores nothing for a tap on a revealed hazard', () => {
+    const round = hazardSpot.revealHazards(playTurns('hazardSpot', 0));
+    expect(hazardSpot.tapScene(round, round.searches[0].hazards[0]).tally.score).toBe(0);
+  });
+});
+
+describe('Sort the PPE', () => {
+  test('takes 20 points for the wrong box', () => {
+    const round = playTurns('sortThePpe', 4);
+    const entry = round.kits[0].entries[4];
+    expect(ppe.sortKitEntry(round, entry, !entry.placement.isWorn).tally.score).toBe(30);
+  });
+
+  test('scores an item once', () => {
+    const round = playTurns('sortThePpe', 1);
+    const [entry] = round.sortedEntries;
+    expect(ppe.sortKitEntry(round, entry, entry.placement.isWorn).tally.score).toBe(10);
+  });
+});
+
+describe('Rule Fill-in', () => {
+  test('scores 30 and 60 for two rules in a row', () => {
+    expect(playTurns('ruleFillIn', 2).tally.score).toBe(90);
+  });
+
+  test('takes 20 points for the right words in the wrong order', () => {
+    expect(checkTiles(playTurns('ruleFillIn', 1), [1, 0]).tally.score).toBe(10);
+  });
+
+  test('fills blank 2 first when the text puts it first', () => {
+    expect(fillIn.findNextBlank(playTurns('ruleFillIn', 0), '{2} before {1}')).toBe(1);
+  });
+
+  test('groups a blank with its punctuation', () => {
+    expect(fillIn.splitRuleText('Use {1}.')).toEqual([
+      [{ word: 'Use' }],
+      [{ blankIndex: 0 }, { word: '.' }],
+    ]);
+  });
+});
+
+describe('Quick Fire', () => {
+  test('scores 15, 18 and 21 for the first three questions', () => {
+    expect(playTurns('quickFire', 3).tally.score).toBe(54);
+  });
+
+  test('allows 19 seconds for the fourth question', () => {
+    expect(playTurns('quickFire', 3).remainingMs).toBe(19_000);
+  });
+
+  test('takes a life when the timer reaches 0', () => {
+    const round = quickFire.advanceQuickFireTimer(playTurns('quickFire', 0), 22_000);
+    expect(quickFire.countLives(round)).toBe(2);
+  });
+
+  test('asks a free user only about topics 1 to 3', () => {
+    expect(playTurns('quickFire', 0).questions.filter(({ topicId }) => topicId > 3)).toEqual([]);
+  });
+});

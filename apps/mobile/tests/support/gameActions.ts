@@ -1,0 +1,24 @@
+import { screen } from '@testing-library/react-native';
+import { press } from './renderApp';
+
+export async function openGame(title) {
+  await press(/^Games, /);
+  await press(new RegExp(`^${title}, `));
+}
+
+export async function startGame(title) {
+  await openGame(title);
+  await press('Start');
+}
+
+export function getShownStatement(app) {
+  const { statements } = app.services.content.loadGames();
+  const [heading] = screen.getAllByRole('heading').slice(-1);
+  return statements.find(({ statement }) => statement === heading.props.children);
+}
+
+export async function answerStatement(app, isCorrect) {
+  const statement = getShownStatement(app);
+  await press(statement.isTrue === isCorrect ? 'True' : 'False');
+  return statement;
+}

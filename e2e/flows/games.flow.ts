@@ -1,0 +1,77 @@
+import { expect, test } from '@playwright/test';
+import { openApp, tap } from '../support/app';
+import {
+  answerQuickFire,
+  dragFirstKitItem,
+  getShownRule,
+  getShownScene,
+  openGame,
+  openGames,
+  pairFirstSign,
+  swipeStatement,
+  tapScene,
+} from '../support/games';
+
+async function startGame(page, title) {
+  await openApp(page);
+  await openGames(page);
+  await openGame(page, title);
+  await tap(page, 'Start');
+}
+
+async function repeatAction(count, action) {
+  for (let index = 0; index < count; index++) await action();
+}
+
+async function expectScore(page, score) {
+  await expect(page.getByRole('heading', { name: `${score} points` })).toBeVisible();
+}
+
+test('Sign Match scores 540 for 15 pairs with no miss', async ({ page }) => {
+  await startGame(page, 'Sign Match');
+  await repeatAction(15, () => pairFirstSign(page));
+  await expectScore(page, 540);
+});
+
+test('True/False Sprint scores 50 for 4 right swipes when time runs out', async ({ page }) => {
+  await startGame(page, 'True/False Sprint');
+  await repeatAction(4, () => swipeStatement(page));
+  await page.evaluate(() => globalThis.devControls.moveClock(60_000));
+  await expectScore(page, 50);
+});
+
+test('Hazard Spot scores 450 for 5 finds in each scene', async ({ page }) => {
+  await startGame(page, 'Hazard Spot');
+  for (const buttonTitle of ['Next scene', 'See results']) {
+    const scene = await getShownScene(page);
+    for (const hazard of scene.hazards.slice(0, 5)) await tapScene(page, scene, hazard);
+    if (scene.hazards.length > 5) await tap(page, 'Give up and show the rest');
+    await tap(page, buttonTitle);
+  }
+  await expectScore(page, 450);
+});
+
+test('Sort the PPE scores 540 for 18 items dragged to the right box', async ({ page }) => {
+  await startGame(page, 'Sort the PPE');
+  for (const buttonTitle of ['Next job', 'Next job', 'See results']) {
+    await repeatAction(6, () => dragFirstKitItem(page));
+    await tap(page, buttonTitle);
+  }
+  await expectScore(page, 540);
+});
+
+test('Rule Fill-in scores 540 for 6 right rules', async ({ page }) => {
+  await startGame(page, 'Rule Fill-in');
+  await repeatAction(6, async () => {
+    for (const answer of (await getShownRule(page)).answers) await tap(page, answer);
+    await tap(page, 'Check');
+    await tap(page, /^(Next rule|See results)$/);
+  });
+  await expectScore(page, 540);
+});
+
+test('Quick Fire scores 540 for 15 right answers', async ({ page }) => {
+  await startGame(page, 'Quick Fire');
+  await repeatAction(15, () => answerQuickFire(page));
+  await expectScore(page, 540);
+});
