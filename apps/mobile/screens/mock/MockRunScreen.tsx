@@ -1,23 +1,25 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Squares2X2Icon from 'react-native-heroicons/outline/Squares2X2Icon';
-import { EnglishToggle } from '@/components/EnglishToggle';
+import { TranslationButton } from '@/components/EnglishToggle';
 import { FlagButton } from '@/components/question/FlagButton';
 import { PreviousButton } from '@/components/question/PreviousButton';
 import { QuestionCard } from '@/components/question/QuestionCard';
+import { ReadQuestionButton } from '@/components/question/ReadQuestionButton';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
 import { useStores } from '@/contexts/AppContext';
 import { countAnswered } from '@/domain/attempt';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useLastPresentValue } from '@/hooks/useLastPresentValue';
 import { useLibrary } from '@/hooks/useLibrary';
 import { useStoreState } from '@/hooks/useStoreState';
-import { useTranslate } from '@/hooks/useTranslate';
+import { useStudyTranslate } from '@/hooks/useTranslate';
 import { playTapHaptic } from '@/services/feedback';
 import { MockCountdown } from './MockCountdown';
 import { MockRunSheet, type MockRunStep } from './MockRunSheet';
@@ -29,13 +31,16 @@ export function MockRunScreen(): ReactElement | null {
   const questionIndex =
     useLastPresentValue(useStoreState('mock', (state) => state.session?.questionIndex)) ?? 0;
   const library = useLibrary();
-  const translate = useTranslate();
+  const translate = useStudyTranslate();
   const isCompact = useIsCompact();
   const [sheetStep, setSheetStep] = useState<MockRunStep | null>(null);
+  // As in the real test, the text starts in English and the voice is in the study language.
+  const [isEnglishShown, setIsEnglishShown] = useState(true);
 
   const answer = attempt?.answers[questionIndex];
   if (!attempt || !answer) return null;
-  const question = translate(library.getQuestion(answer.questionId));
+  const question = library.getQuestion(answer.questionId);
+  const translatedQuestion = translate(question);
   const isLastQuestion = questionIndex === attempt.total - 1;
   const answeredText = `${countAnswered(attempt)}/${attempt.total}`;
 
@@ -46,7 +51,10 @@ export function MockRunScreen(): ReactElement | null {
 
   const actions = (
     <>
-      <EnglishToggle />
+      <TranslationButton
+        isEnglishShown={isEnglishShown}
+        onPress={() => setIsEnglishShown(!isEnglishShown)}
+      />
       <FlagButton questionId={question.id} />
     </>
   );
@@ -78,14 +86,15 @@ export function MockRunScreen(): ReactElement | null {
   return (
     <>
       <Screen header={header} footer={footer} contentKey={question.id}>
-        <Row>
+        <Row style={styles.progressRow}>
           <Text variant="captionStrong" color="textSecondary">
             {`Question ${questionIndex + 1} of ${attempt.total}`}
           </Text>
           <ProgressBar fraction={(questionIndex + 1) / attempt.total} style={styles.flexible} />
+          <ReadQuestionButton question={translatedQuestion} shuffleSeed={attempt.id} />
         </Row>
         <QuestionCard
-          question={question}
+          question={isEnglishShown ? question : translatedQuestion}
           shuffleSeed={attempt.id}
           chosenIndex={answer.chosenIndex}
           isRevealed={false}
@@ -106,4 +115,5 @@ export function MockRunScreen(): ReactElement | null {
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
+  progressRow: { marginVertical: -SPACING.sm, marginRight: -SPACING.md },
 });

@@ -6,7 +6,7 @@ import { ExplanationCard, getVerdictText } from '@/components/question/Explanati
 import { FlagButton } from '@/components/question/FlagButton';
 import { QuestionCard } from '@/components/question/QuestionCard';
 import { QuestionProgress } from '@/components/question/QuestionProgress';
-import { TopicBadge } from '@/components/TopicBadge';
+import { QuestionTopicRow } from '@/components/question/QuestionTopicRow';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -77,7 +77,8 @@ export function PracticeQuestionScreen({
         />
       }
     >
-      <TopicBadge topicId={question.topicId} />
+      {/* The key remounts the row on an answer, which stops the question being read aloud. */}
+      <QuestionTopicRow key={answer.chosenIndex} question={question} shuffleSeed={attempt.id} />
       <QuestionCard
         question={question}
         shuffleSeed={attempt.id}

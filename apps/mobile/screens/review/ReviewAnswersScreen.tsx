@@ -9,7 +9,7 @@ import { FlagButton } from '@/components/question/FlagButton';
 import { PreviousButton } from '@/components/question/PreviousButton';
 import { QuestionCard } from '@/components/question/QuestionCard';
 import { QuestionProgress } from '@/components/question/QuestionProgress';
-import { TopicBadge } from '@/components/TopicBadge';
+import { QuestionTopicRow } from '@/components/question/QuestionTopicRow';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -96,7 +96,7 @@ function AnswerReview({ attempt }: { attempt: Attempt }): ReactElement {
   return (
     <Screen header={header} footer={footer} contentKey={question.id}>
       {filterChips}
-      <TopicBadge topicId={question.topicId} />
+      <QuestionTopicRow question={question} shuffleSeed={attempt.id} />
       <QuestionCard
         question={question}
         shuffleSeed={attempt.id}
