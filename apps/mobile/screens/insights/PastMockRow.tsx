@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { getPassText, PassBadge } from '@/components/PassBadge';
+import { ListRow } from '@/components/ui/ListRow';
+import { formatLongDate } from '@/domain/format';
+import type { MockResult } from '@/domain/history';
+import { MOCK_PASS_MARK } from '@/domain/mockExam';
+
+export const PastMockRow = memo(function PastMockRow({
+  result: { sequenceNumber, title, score, total, finishedAt },
+}: {
+  result: MockResult;
+}): ReactElement {
+  const navigation = useNavigation();
+  const isPassed = score >= MOCK_PASS_MARK;
+  return (
+    <ListRow
+      title={`${score}/${total} · ${title}`}
+      subtitle={formatLongDate(finishedAt)}
+      status={getPassText(isPassed)}
+      accessory={<PassBadge isPassed={isPassed} />}
+      onPress={() => navigation.navigate('MockResult', { sequenceNumber })}
+    />
+  );
+});

@@ -1,0 +1,29 @@
+import { screen } from '@testing-library/react-native';
+import { openMenuItem, press, renderApp } from '../support/renderApp';
+
+test('a sign in the library opens its guidance', async () => {
+  await renderApp();
+  await openMenuItem('Safety signs');
+
+  await press('Wear ear protection');
+
+  expect(screen.getByText(/^Put on ear defenders or earplugs/)).toBeOnTheScreen();
+});
+
+test('the sign library filters by category', async () => {
+  await renderApp();
+  await openMenuItem('Safety signs');
+
+  await press('Fire', 'radio');
+
+  expect(screen.getByRole('heading', { name: 'Fire' })).toBeOnTheScreen();
+  expect(screen.queryByRole('heading', { name: 'Mandatory' })).toBeNull();
+});
+
+test('Test day opens offline', async () => {
+  await renderApp({ prepare: ({ devSettings }) => devSettings.setState({ isOffline: true }) });
+
+  await openMenuItem('Test day');
+
+  expect(screen.getByText('Bring your ID')).toBeOnTheScreen();
+});
