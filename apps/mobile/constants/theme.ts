@@ -83,6 +83,7 @@ export const FONTS = {
 export const TEXT_STYLES = {
   display: { fontFamily: FONTS.bold, fontSize: 44, lineHeight: 52, letterSpacing: -1 },
   title: { fontFamily: FONTS.bold, fontSize: 30, lineHeight: 36, letterSpacing: -0.6 },
+  flashcard: { fontFamily: FONTS.bold, fontSize: 24, lineHeight: 31, letterSpacing: -0.4 },
   question: { fontFamily: FONTS.bold, fontSize: 20, lineHeight: 27, letterSpacing: -0.3 },
   heading: { fontFamily: FONTS.semiBold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
   reader: { fontFamily: FONTS.regular, fontSize: 18, lineHeight: 29 },

@@ -4,6 +4,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { FIXED_AREA_FONT_SCALE } from '@/constants/theme';
+import { formatNumber } from '@/domain/format';
 
 interface QuestionProgressProps {
   questionIndex: number;
@@ -23,7 +24,7 @@ export function QuestionProgress({
         color="textSecondary"
         maxFontSizeMultiplier={FIXED_AREA_FONT_SCALE}
       >
-        {`${questionIndex + 1} of ${questionCount}`}
+        {`${formatNumber(questionIndex + 1)} of ${formatNumber(questionCount)}`}
       </Text>
     </Row>
   );

@@ -7,6 +7,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,
   title: 1.3,
+  flashcard: 1.3,
   question: 1.6,
   heading: 1.8,
 };
