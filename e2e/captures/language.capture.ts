@@ -6,11 +6,6 @@ import { test } from '../support/serverStack';
 
 const ROMANIAN_PACK = buildPacks().find(({ code }) => code === 'ro');
 
-async function captureRomanianCard(page, name) {
-  await page.getByRole('radio', { name: /^Română/ }).scrollIntoViewIfNeeded();
-  await capture(page, name);
-}
-
 test('study language', async ({ page, stack }) => {
   await openApp(page, {
     settings: { hasCompletedOnboarding: false },
@@ -29,7 +24,7 @@ test('study language', async ({ page, stack }) => {
   await waitForLaunch(page);
   await tap(page, /^Study language/);
   await tap(page, 'Download Română');
-  await captureRomanianCard(page, 'language-paused-offline');
+  await capture(page, 'language-paused-offline');
 
   stack.setDownloadFault({ type: 'drop', percent: 95 });
   await setDevSettings(page, { isOffline: false });
@@ -44,10 +39,13 @@ test('study language', async ({ page, stack }) => {
   await publishToStack(stack, { ...ROMANIAN_PACK, version: ROMANIAN_PACK.version + 1 });
   await returnToForeground(page);
   await expectText(page, 'Update available');
-  await captureRomanianCard(page, 'language-downloaded');
+  await capture(page, 'language-downloaded');
 
   await tap(page, 'Delete Polski');
   await capture(page, 'language-delete');
+  await tap(page, 'Keep it');
+  await tap(page, 'Done');
+  await capture(page, 'language-row');
 });
 
 test('developer menu download faults', async ({ page, stack }) => {

@@ -65,7 +65,7 @@ export function DownloadPanel({ language, onDelete }: DownloadPanelProps): React
   return (
     <Column gap="sm" style={styles.panel}>
       <Row gap="sm">
-        {isInstalled && !download && !actionTitle && (
+        {isInstalled && !download && !actionTitle && !isCompact && (
           <Icon icon={CheckCircleIcon} size={24} color="success" />
         )}
         <Column gap="none" isFlexible accessible>
@@ -92,7 +92,7 @@ export function DownloadPanel({ language, onDelete }: DownloadPanelProps): React
           />
         )}
       </Row>
-      {download && (
+      {download && (download.percent > 0 || download.status === 'downloading') && (
         <ProgressBar fraction={download.percent / 100} color={PROGRESS_COLORS[download.status]} />
       )}
       {download?.status === 'failed' && (

@@ -1,13 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import LanguageIcon from 'react-native-heroicons/outline/LanguageIcon';
 import { Button } from '@/components/ui/Button';
-import { HeroCard } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
-import { IconTile } from '@/components/ui/IconTile';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { Column } from '@/components/ui/Stack';
 import { ENGLISH_LANGUAGE_CODE } from '@/domain/settings';
 import type { StudyLanguage } from '@/domain/studyLanguages';
 import { useIsCompact } from '@/hooks/useIsCompact';
@@ -17,6 +13,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { DeleteLanguageSheet } from './DeleteLanguageSheet';
 import { DownloadPanel } from './DownloadPanel';
 import { LanguageCard } from './LanguageCard';
+import { LanguageHero } from './LanguageHero';
 
 export function StudyLanguageScreen({ navigation }: ScreenProps<'StudyLanguage'>): ReactElement {
   const languages = useStudyLanguages();
@@ -33,19 +30,8 @@ export function StudyLanguageScreen({ navigation }: ScreenProps<'StudyLanguage'>
       header={<Header title="Study language" />}
       footer={<Button title="Done" onPress={navigation.goBack} />}
     >
-      <HeroCard>
-        <Row gap="lg">
-          {!isCompact && <IconTile icon={LanguageIcon} tone="accent" />}
-          <Column gap="xs" isFlexible>
-            <Text role="heading" variant="heading" color="onHero">
-              Revise in your language
-            </Text>
-            <Text variant="caption" color="onHero">
-              Questions, guide and games. The real test is in English, which is always one tap away.
-            </Text>
-          </Column>
-        </Row>
-      </HeroCard>
+      {/* With large text the hero fills the screen, so the choices come first. */}
+      {!isCompact && <LanguageHero />}
       <Column role="radiogroup" aria-label="Study language">
         <LanguageCard code={ENGLISH_LANGUAGE_CODE} name="English" description="Always available" />
         {languages.map((language) => (
@@ -59,6 +45,7 @@ export function StudyLanguageScreen({ navigation }: ScreenProps<'StudyLanguage'>
           </LanguageCard>
         ))}
       </Column>
+      {isCompact && <LanguageHero />}
       <Notice text="An AI model made these translations, so check the English if anything looks wrong. Anything not translated shows in English." />
       {languageToDelete && (
         <DeleteLanguageSheet
