@@ -14,6 +14,8 @@ export interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: IconComponent;
+  /** Shown in place of `icon`. */
+  picture?: ReactNode;
   tone?: Tone;
   /** A state shown by `accessory` or `children`, in words, for screen readers. */
   status?: string;
@@ -30,6 +32,7 @@ export function ListRow({
   title,
   subtitle,
   icon,
+  picture,
   tone = 'primary',
   status,
   isLocked = false,
@@ -41,6 +44,7 @@ export function ListRow({
   const label = [title, subtitle, status, isLocked && 'Locked'].filter(Boolean).join(', ');
   return (
     <TouchableCard label={label} onPress={onPress} style={styles.row}>
+      {!isCompact && picture}
       {icon && !isCompact && <IconTile icon={icon} tone={isLocked ? 'neutral' : tone} />}
       <Column gap="sm" isFlexible>
         <Column gap="none">
