@@ -2,6 +2,8 @@ import { DAY_MS } from './time';
 
 export const OFFLINE_TRUST_DAYS = 7;
 const OFFLINE_NOTICE_START_DAYS = 5;
+/** How far the clock may be set back before `lastCheckedAt`, so that a correction locks nothing. */
+const CLOCK_TOLERANCE_DAYS = 1;
 
 export type PlanId = 'monthly' | 'yearly' | 'lifetime';
 
@@ -16,6 +18,9 @@ export interface Entitlement {
 export interface StoredEntitlement extends Entitlement {
   lastCheckedAt: number;
 }
+
+/** `unchecked` is a subscription that is locked only until the server confirms it. */
+export type PlanState = 'free' | 'lifetime' | 'renewing' | 'cancelled' | 'unchecked' | 'expired';
 
 export const NO_ENTITLEMENT: StoredEntitlement = {
   userId: null,
@@ -34,23 +39,40 @@ function getUncheckedDays(entitlement: StoredEntitlement, now: number): number {
   return (now - entitlement.lastCheckedAt) / DAY_MS;
 }
 
+function isCheckOverdue(entitlement: StoredEntitlement, now: number): boolean {
+  const uncheckedDays = getUncheckedDays(entitlement, now);
+  return uncheckedDays > OFFLINE_TRUST_DAYS || uncheckedDays < -CLOCK_TOLERANCE_DAYS;
+}
+
 export function hasPremiumAccess(entitlement: StoredEntitlement, now: number): boolean {
   if (entitlement.plan === 'lifetime') return true;
-  return (
-    isSubscriptionCurrent(entitlement, now) &&
-    getUncheckedDays(entitlement, now) <= OFFLINE_TRUST_DAYS
-  );
+  return isSubscriptionCurrent(entitlement, now) && !isCheckOverdue(entitlement, now);
+}
+
+/** Returns the plan that gives premium access at `now`, or null. */
+export function getActivePlan(entitlement: StoredEntitlement, now: number): PlanId | null {
+  const { plan } = entitlement;
+  return plan !== 'none' && hasPremiumAccess(entitlement, now) ? plan : null;
+}
+
+export function getPlanState(entitlement: StoredEntitlement, now: number): PlanState {
+  const { plan, status } = entitlement;
+  if (plan === 'none') return 'free';
+  if (plan === 'lifetime') return 'lifetime';
+  if (hasPremiumAccess(entitlement, now)) return status === 'active' ? 'renewing' : 'cancelled';
+  // An active subscription past `expiresAt` may have renewed since the last check.
+  return status === 'active' || isSubscriptionCurrent(entitlement, now) ? 'unchecked' : 'expired';
 }
 
 /**
- * Returns the days until a current subscription must be checked online, rounded up, or 0 when the
- * check is overdue. Returns null when no notice is due.
+ * Returns the days until a subscription must be checked online, rounded up, or 0 when the check is
+ * overdue. Returns null when no notice is due.
  */
 export function getDaysUntilCheck(entitlement: StoredEntitlement, now: number): number | null {
+  if (getPlanState(entitlement, now) === 'unchecked') return 0;
   if (entitlement.plan === 'lifetime' || !isSubscriptionCurrent(entitlement, now)) return null;
   const uncheckedDays = getUncheckedDays(entitlement, now);
   if (uncheckedDays < OFFLINE_NOTICE_START_DAYS) return null;
-  if (uncheckedDays > OFFLINE_TRUST_DAYS) return 0;
   return Math.max(1, Math.ceil(OFFLINE_TRUST_DAYS - uncheckedDays));
 }
 

@@ -36,7 +36,7 @@ export function createFakeEntitlement(plan: PlanId | 'none' | 'expired', now: nu
   }
 }
 
-/** Gives the outcome that `billingResult` selects. */
+/** Gives the outcome that `billingResult` selects. Only a purchase is cancelled or refused. */
 export class FakeBillingService implements BillingService {
   constructor(
     private readonly devSettings: DevSettingsStore,
@@ -50,38 +50,41 @@ export class FakeBillingService implements BillingService {
   }
 
   async purchase(plan: PlanId): Promise<Entitlement> {
-    await this.throwSelectedFailure();
-    const isExpired = this.devSettings.getState().billingResult === 'expired';
+    await this.throwSelectedServerFailure();
+    const { billingResult } = this.devSettings.getState();
+    if (billingResult === 'cancelled' || billingResult === 'refused')
+      throw new BillingError(billingResult);
+    const isExpired = billingResult === 'expired';
     const fakeEntitlement = createFakeEntitlement(isExpired ? 'expired' : plan, this.clock.now());
     this.devSettings.setState({ fakeEntitlement });
     return fakeEntitlement;
   }
 
   async restore(): Promise<Entitlement> {
-    await this.throwSelectedFailure();
-    const { billingResult, fakeEntitlement } = this.devSettings.getState();
-    if (billingResult === 'expired') return createFakeEntitlement('expired', this.clock.now());
-    return fakeEntitlement ?? createFakeEntitlement('none', this.clock.now());
+    const entitlement = await this.getEntitlement();
+    if (!entitlement) throw new BillingError('signInRequired');
+    const isExpired = this.devSettings.getState().billingResult === 'expired';
+    return isExpired ? createFakeEntitlement('expired', this.clock.now()) : entitlement;
   }
 
   async getEntitlement(): Promise<Entitlement | null> {
-    await this.throwSelectedFailure();
+    await this.throwSelectedServerFailure();
     return this.devSettings.getState().fakeEntitlement;
   }
 
   /** Acts as a user who cancels an active subscription, or resumes a cancelled one. */
   async manageSubscription(): Promise<void> {
-    await this.throwSelectedFailure();
+    await this.throwSelectedServerFailure();
     const { fakeEntitlement } = this.devSettings.getState();
     if (!fakeEntitlement?.expiresAt || fakeEntitlement.status === 'expired') return;
     const status = fakeEntitlement.status === 'active' ? 'cancelledActive' : 'active';
     this.devSettings.setState({ fakeEntitlement: { ...fakeEntitlement, status } });
   }
 
-  private async throwSelectedFailure(): Promise<void> {
+  private async throwSelectedServerFailure(): Promise<void> {
     const { billingResult } = this.devSettings.getState();
-    if (billingResult === 'success' || billingResult === 'expired') return;
-    if (billingResult !== 'slow') throw new BillingError(billingResult);
+    if (billingResult === 'unavailable') throw new BillingError('unavailable');
+    if (billingResult !== 'slow') return;
     await new Promise((resolve) => setTimeout(resolve, BILLING_TIMEOUT_MS));
     throw new BillingError('timeout');
   }

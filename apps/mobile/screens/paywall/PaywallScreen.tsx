@@ -1,114 +1,125 @@
-import type { Plan } from '@hardhat-ready/api-contract';
-import { StackActions } from '@react-navigation/native';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
-import { LoadingState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
-import { Notice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
-import { Column } from '@/components/ui/Stack';
-import { OFFLINE_MESSAGE } from '@/constants/messages';
-import { useServices, useStores } from '@/contexts/AppContext';
-import { hasPremiumAccess, type PlanId, type StoredEntitlement } from '@/domain/entitlement';
-import { formatPrice } from '@/domain/format';
+import { useStores } from '@/contexts/AppContext';
+import type { PlanId } from '@/domain/entitlement';
+import { usePlanState } from '@/hooks/usePlanState';
+import { useStoreState } from '@/hooks/useStoreState';
 import type { ScreenProps } from '@/navigation/routes';
-import type { BillingFailure } from '@/services/billing/BillingService';
-import { showToast } from '@/services/feedback';
-import type { BillingResult } from '@/stores/entitlementStore';
-import { PlanOption } from './PlanOption';
-import { PLAN_TEXT } from './planText';
-import { PremiumBenefits } from './PremiumBenefits';
-
-const FAILURE_MESSAGES: Record<BillingFailure, string> = {
-  offline: OFFLINE_MESSAGE,
-  unavailable: 'Purchases are unavailable right now. The free topics are still open.',
-  cancelled: 'Purchase cancelled. You haven’t been charged.',
-  refused: 'That didn’t go through. Please try again.',
-  timeout: 'That took too long. Please try again.',
-};
+import { CheckoutView } from './CheckoutView';
+import { ConfirmingView } from './ConfirmingView';
+import { CurrentPlanView } from './CurrentPlanView';
+import { OfferView } from './OfferView';
+import { OutcomeView } from './OutcomeView';
+import { useExitOnNewPlan } from './useExitOnNewPlan';
+import { usePaywallActions } from './usePaywallActions';
+import { usePlans } from './usePlans';
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {
-  const { clock } = useServices();
-  const { loadPlans, purchase, restore, manageSubscription } = useStores().entitlement.getState();
-  const [plansResult, setPlansResult] = useState<BillingResult<Plan[]> | null>(null);
-  const [planId, setPlanId] = useState<PlanId>('lifetime');
-  const [isBusy, setIsBusy] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const { pollConfirmation, dismissConfirmation } = useStores().entitlement.getState();
+  const confirmation = useStoreState('entitlement', (state) => state.confirmation);
+  const isSignedIn = useStoreState('account', (state) => state.email !== null);
+  const planState = usePlanState();
+  const plansRequest = usePlans();
+  const [chosenPlanId, setChosenPlanId] = useState<PlanId>('lifetime');
+  const [isCheckoutOpen, setIsCheckoutOpen] = useState(false);
+  const hasPlan = planState !== 'free' && planState !== 'expired';
+  const planId = hasPlan ? 'lifetime' : chosenPlanId;
+  const plan = plansRequest.plans.find(({ id }) => id === planId);
+  const { runningAction, result, startAction, dismissResult } = usePaywallActions(planId, () =>
+    setIsCheckoutOpen(true),
+  );
+  useExitOnNewPlan(route.params?.next);
 
-  const requestPlans = useCallback(() => void loadPlans().then(setPlansResult), [loadPlans]);
-  useEffect(requestPlans, [requestPlans]);
-
-  async function unlockPremium(request: Promise<BillingResult<StoredEntitlement>>): Promise<void> {
-    setIsBusy(true);
-    setErrorMessage(null);
-    const result = await request;
-    setIsBusy(false);
-    if (!result.isSuccess) return setErrorMessage(FAILURE_MESSAGES[result.failure]);
-    if (!hasPremiumAccess(result.value, clock.now()))
-      return setErrorMessage('We found no active plan.');
-    showToast('success', 'Premium is on');
-    if (!navigation.isFocused()) return;
-    const next = route.params?.next;
-    navigation.dispatch(next ? StackActions.replace(next.name, next.params) : StackActions.pop());
+  function startPurchase(): void {
+    if (isSignedIn) startAction('purchase');
+    else setIsCheckoutOpen(true);
   }
 
-  async function openManagement(): Promise<void> {
-    const result = await manageSubscription();
-    if (!result.isSuccess) setErrorMessage(FAILURE_MESSAGES[result.failure]);
+  function showPlans(): void {
+    dismissResult();
+    dismissConfirmation();
+    setIsCheckoutOpen(false);
   }
 
-  const plans = plansResult?.isSuccess ? plansResult.value : [];
-  const plan = plans.find(({ id }) => id === planId);
-  const restoreButton = (
+  const restoreButton = !confirmation && !hasPlan && (
     <Button
       title="Restore"
       variant="link"
-      isDisabled={isBusy}
-      onPress={() => void unlockPremium(restore())}
+      isBusy={runningAction === 'restore'}
+      onPress={() => startAction('restore')}
     />
   );
-  const footer = (plan || errorMessage) && (
-    <>
-      {errorMessage && <Notice tone="error" text={errorMessage} />}
-      {plan && (
-        <Button
-          title={`Continue · ${formatPrice(plan.priceMinor, plan.currency)} ${PLAN_TEXT[plan.id].period}`}
-          isBusy={isBusy}
-          onPress={() => void unlockPremium(purchase(plan.id))}
-        />
-      )}
-    </>
+  const header = <Header title="Premium" exit="close" actions={restoreButton} />;
+  const manageButton = (
+    <Button
+      title="Manage subscription"
+      variant="link"
+      size="small"
+      isBusy={runningAction === 'manage'}
+      onPress={() => (isSignedIn ? startAction('manage') : navigation.navigate('Account'))}
+    />
   );
-  return (
-    <Screen
-      header={<Header title="Premium" exit="close" actions={restoreButton} />}
-      footer={footer}
-    >
-      <PremiumBenefits />
-      {!plansResult && <LoadingState message="Getting prices" />}
-      {plansResult?.isSuccess === false && (
-        <Notice
-          tone="warning"
-          text={FAILURE_MESSAGES[plansResult.failure]}
-          action={{ title: 'Retry', onPress: requestPlans }}
-        />
-      )}
-      <Column role="radiogroup" aria-label="Plans" gap="sm">
-        {plans.map((option) => (
-          <PlanOption
-            key={option.id}
-            plan={option}
-            isSelected={option.id === planId}
-            onSelect={() => setPlanId(option.id)}
-          />
-        ))}
-      </Column>
-      <Button
-        title="Manage subscription"
-        variant="link"
-        size="small"
-        onPress={() => void openManagement()}
+
+  if (confirmation === 'polling')
+    return <ConfirmingView header={header} onClose={navigation.goBack} />;
+  if (confirmation === 'delayed') {
+    return (
+      <OutcomeView
+        header={header}
+        outcome="pending"
+        retryTitle="Check again"
+        onRetry={() => void pollConfirmation()}
+        onBack={showPlans}
       />
-    </Screen>
+    );
+  }
+  if (result) {
+    return (
+      <OutcomeView
+        header={header}
+        outcome={result.outcome}
+        isRetrying={runningAction !== null}
+        onRetry={() => startAction(result.actionName)}
+        onBack={showPlans}
+      />
+    );
+  }
+  if (isCheckoutOpen && plan) {
+    return (
+      <CheckoutView
+        header={header}
+        plan={plan}
+        isBusy={runningAction !== null}
+        onSignIn={() => startAction('signIn')}
+        onPurchase={startPurchase}
+        onBack={showPlans}
+      />
+    );
+  }
+  if (hasPlan) {
+    return (
+      <CurrentPlanView
+        header={header}
+        manageButton={manageButton}
+        plansRequest={plansRequest}
+        lifetimePlan={plan}
+        isBusy={runningAction !== null}
+        onUpgrade={startPurchase}
+        onCheck={() => startAction('restore')}
+        onClose={navigation.goBack}
+      />
+    );
+  }
+  return (
+    <OfferView
+      header={header}
+      manageButton={manageButton}
+      plansRequest={plansRequest}
+      selectedPlan={plan}
+      isPurchasing={runningAction === 'purchase'}
+      onSelectPlan={setChosenPlanId}
+      onContinue={startPurchase}
+    />
   );
 }

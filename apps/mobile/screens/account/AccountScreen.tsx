@@ -1,0 +1,115 @@
+import { useState, type ReactElement } from 'react';
+import ArrowRightStartOnRectangleIcon from 'react-native-heroicons/outline/ArrowRightStartOnRectangleIcon';
+import SparklesIcon from 'react-native-heroicons/outline/SparklesIcon';
+import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
+import { Button } from '@/components/ui/Button';
+import { Header } from '@/components/ui/Header';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { useStores } from '@/contexts/AppContext';
+import { useTheme } from '@/contexts/ThemeContext';
+import { useOpenPaywall } from '@/hooks/useOpenPaywall';
+import { usePlanState } from '@/hooks/usePlanState';
+import { useStoreState } from '@/hooks/useStoreState';
+import { showToast } from '@/services/feedback';
+import { showOutcomeToast } from './accountToasts';
+import { ConfirmActionSheet } from './ConfirmActionSheet';
+import { IdentityCard } from './IdentityCard';
+import { ManageSubscriptionRow } from './ManageSubscriptionRow';
+import { PlanCard } from './PlanCard';
+import { RestorePurchasesRow } from './RestorePurchasesRow';
+import { useSingleAction } from './useSingleAction';
+
+export function AccountScreen(): ReactElement {
+  const { signIn, signOut, deleteAccount } = useStores().account.getState();
+  const theme = useTheme().name;
+  const openPaywall = useOpenPaywall();
+  const isSignedIn = useStoreState('account', (state) => state.email !== null);
+  const planState = usePlanState();
+  const { runningAction, runAction } = useSingleAction();
+  const [sheet, setSheet] = useState<'signOut' | 'delete' | null>(null);
+  const hasPlan = planState !== 'free' && planState !== 'expired';
+
+  async function openSignInPage(): Promise<void> {
+    const result = await signIn(theme);
+    if (result.isSuccess) showToast('success', 'You’re signed in');
+    else if (result.failure !== 'signInRequired') showOutcomeToast(result.failure);
+  }
+
+  const footer = !isSignedIn && (
+    <Button
+      title={hasPlan ? 'Sign in again' : 'Sign in or create account'}
+      isBusy={runningAction !== null}
+      onPress={() => runAction('signIn', openSignInPage)}
+    />
+  );
+  return (
+    <Screen header={<Header title="Account" />} footer={footer}>
+      <PlanCard>
+        {!hasPlan && <Button title="See plans" variant="accent" onPress={() => openPaywall()} />}
+      </PlanCard>
+      {isSignedIn && <ManageSubscriptionRow />}
+      {(planState === 'renewing' || planState === 'cancelled') && (
+        <ListRow
+          icon={SparklesIcon}
+          title="Switch to lifetime"
+          subtitle="Pay once, with no more renewals"
+          onPress={() => openPaywall()}
+        />
+      )}
+      <RestorePurchasesRow />
+      <SectionTitle>Sign-in</SectionTitle>
+      <IdentityCard
+        signedOutText={
+          hasPlan
+            ? 'Your sign-in has run out. Sign in again so we can check your plan.'
+            : 'You only need an account to buy or restore Premium.'
+        }
+      />
+      {(isSignedIn || hasPlan) && (
+        <ListRow
+          icon={ArrowRightStartOnRectangleIcon}
+          title="Sign out"
+          onPress={() => setSheet('signOut')}
+        />
+      )}
+      {isSignedIn && (
+        <ListRow
+          icon={TrashIcon}
+          tone="error"
+          title="Delete account"
+          onPress={() => setSheet('delete')}
+        />
+      )}
+      {sheet === 'signOut' && (
+        <ConfirmActionSheet
+          title="Sign out?"
+          message={
+            hasPlan
+              ? 'Premium closes on this phone until you sign in again. Your plan isn’t cancelled, and your progress stays.'
+              : 'Your progress stays on this phone.'
+          }
+          confirmTitle="Yes, sign out"
+          successText="You’re signed out"
+          action={signOut}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'delete' && (
+        <ConfirmActionSheet
+          title="Delete your account?"
+          message={
+            hasPlan
+              ? 'You lose Premium on every phone, with no refund, and any subscription is cancelled. Your progress stays on this phone. This can’t be undone.'
+              : 'We delete your email and password. Your progress stays on this phone. This can’t be undone.'
+          }
+          confirmTitle="Yes, delete it"
+          successText="Account deleted"
+          action={deleteAccount}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import type { BillingFailure } from '@/services/billing/BillingService';
+import { showToast } from '@/services/feedback';
+import type { BillingResult } from '@/stores/billingResult';
+import { OUTCOME_TEXT } from './outcomes';
+import { useSingleAction } from './useSingleAction';
+
+interface ConfirmActionSheetProps {
+  title: string;
+  message: string;
+  confirmTitle: string;
+  successText: string;
+  action(): Promise<BillingResult<void>>;
+  onClose(): void;
+}
+
+/** Asks before a destructive `action`, and stays open with the reason if it fails. */
+export function ConfirmActionSheet({
+  title,
+  message,
+  confirmTitle,
+  successText,
+  action,
+  onClose,
+}: ConfirmActionSheetProps): ReactElement {
+  const { runningAction, runAction } = useSingleAction();
+  const [failure, setFailure] = useState<BillingFailure | null>(null);
+
+  async function confirmAction(): Promise<void> {
+    setFailure(null);
+    const result = await action();
+    if (!result.isSuccess) return setFailure(result.failure);
+    onClose();
+    showToast('success', successText);
+  }
+
+  const footer = (
+    <>
+      <Button
+        title={confirmTitle}
+        variant="danger"
+        isBusy={runningAction !== null}
+        onPress={() => runAction('confirm', confirmAction)}
+      />
+      <Button title="Not now" variant="link" onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet title={title} message={failure ? undefined : message} onClose={onClose} footer={footer}>
+      {failure && <Notice tone="error" text={OUTCOME_TEXT[failure].message} />}
+    </Sheet>
+  );
+}

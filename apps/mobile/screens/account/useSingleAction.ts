@@ -1,0 +1,24 @@
+import { useRef, useState } from 'react';
+
+interface SingleAction<Name> {
+  runningAction: Name | null;
+  /** Does nothing while another action is running, since only one browser page can be open. */
+  runAction(name: Name, action: () => Promise<void>): void;
+}
+
+export function useSingleAction<Name extends string>(): SingleAction<Name> {
+  const [runningAction, setRunningAction] = useState<Name | null>(null);
+  const isRunning = useRef(false);
+
+  function runAction(name: Name, action: () => Promise<void>): void {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    setRunningAction(name);
+    void action().finally(() => {
+      isRunning.current = false;
+      setRunningAction(null);
+    });
+  }
+
+  return { runningAction, runAction };
+}

@@ -1,0 +1,97 @@
+import type { Plan } from '@hardhat-ready/api-contract';
+import type { ReactElement } from 'react';
+import { AppLogo } from '@/components/AppLogo';
+import { Button } from '@/components/ui/Button';
+import { HeroCard } from '@/components/ui/Card';
+import { LoadingState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import type { PlanId } from '@/domain/entitlement';
+import { useIsCompact } from '@/hooks/useIsCompact';
+import { OUTCOME_TEXT } from '../account/outcomes';
+import { usePlanDescription } from '../account/usePlanDescription';
+import { PlanOption } from './PlanOption';
+import { describeRenewal, formatPlanPrice } from './planText';
+import { PremiumBenefits } from './PremiumBenefits';
+import type { PlansRequest } from './usePlans';
+
+interface OfferViewProps {
+  header: ReactElement;
+  manageButton: ReactElement;
+  plansRequest: PlansRequest;
+  selectedPlan: Plan | undefined;
+  isPurchasing: boolean;
+  onSelectPlan(planId: PlanId): void;
+  onContinue(): void;
+}
+
+/** The plans, for a user who has none. */
+export function OfferView({
+  header,
+  manageButton,
+  plansRequest,
+  selectedPlan,
+  isPurchasing,
+  onSelectPlan,
+  onContinue,
+}: OfferViewProps): ReactElement {
+  const { plans, isLoading, failure, retry } = plansRequest;
+  const currentPlan = usePlanDescription();
+  const isCompact = useIsCompact();
+  const footer = selectedPlan ? (
+    <Button
+      title={`Continue · ${formatPlanPrice(selectedPlan)}`}
+      isBusy={isPurchasing}
+      onPress={onContinue}
+    />
+  ) : (
+    failure && <Button title="Try again" onPress={retry} />
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      {failure && (
+        <Notice
+          tone="warning"
+          icon={OUTCOME_TEXT[failure].icon}
+          text={OUTCOME_TEXT[failure].message}
+        />
+      )}
+      {currentPlan.state === 'expired' && (
+        <Notice
+          icon={OUTCOME_TEXT.expired.icon}
+          text={`${currentPlan.title}: ${currentPlan.detail}. Your progress is safe.`}
+        />
+      )}
+      <HeroCard>
+        <Row gap="lg">
+          {!isCompact && <AppLogo size={56} />}
+          <Text role="heading" variant="title" color="onHero">
+            Revise the whole syllabus
+          </Text>
+        </Row>
+        <PremiumBenefits />
+      </HeroCard>
+      {isLoading && <LoadingState message="Getting prices" />}
+      {selectedPlan && (
+        <>
+          <Column role="radiogroup" aria-label="Plans" gap="sm">
+            {plans.map((plan) => (
+              <PlanOption
+                key={plan.id}
+                plan={plan}
+                isSelected={plan.id === selectedPlan.id}
+                onSelect={() => onSelectPlan(plan.id)}
+              />
+            ))}
+          </Column>
+          <Text variant="caption" color="textSecondary" isCentered>
+            {describeRenewal(selectedPlan)}
+          </Text>
+        </>
+      )}
+      {manageButton}
+    </Screen>
+  );
+}
