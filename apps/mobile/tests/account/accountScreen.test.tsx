@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+import { openMenuItem, press, renderApp } from '../support/renderApp';
+import { completeFreeMock } from '../support/storeActions';
+import { expectHeading, openAccount, setDevSettings } from './accountActions';
+
+test.each([
+  [undefined, 'Free plan · Not signed in'],
+  ['monthly', 'Premium · Signed in'],
+])('the menu summarises the plan %s', async (plan, expectedSummary) => {
+  await renderApp({ plan });
+
+  await press('Menu');
+
+  expect(screen.getByText(expectedSummary)).toBeOnTheScreen();
+});
+
+test('Settings shows the plan and its renewal date', async () => {
+  await renderApp({ plan: 'monthly' });
+
+  await openMenuItem('Settings');
+
+  expect(
+    screen.getByRole('button', { name: 'Monthly Premium, Renews on 9 February 2027' }),
+  ).toBeOnTheScreen();
+});
+
+test('shows the end date after a cancellation', async () => {
+  await renderApp({ plan: 'monthly' });
+  await openAccount();
+
+  await press(/^Manage subscription/);
+
+  expect(screen.getByText('Ends on 9 February 2027')).toBeOnTheScreen();
+});
+
+test('signing out removes premium and keeps progress', async () => {
+  const app = await renderApp({
+    plan: 'lifetime',
+    prepare: ({ stores }) => completeFreeMock(stores, 45),
+  });
+  await openAccount();
+
+  await press('Sign out');
+  await press('Yes, sign out');
+
+  expectHeading('Free plan');
+  expect(app.stores.progress.getState().totalXp).toBe(100);
+});
+
+test('Restore purchases brings premium back after signing out', async () => {
+  await renderApp({ plan: 'lifetime' });
+  await openAccount();
+  await press('Sign out');
+  await press('Yes, sign out');
+
+  await press(/^Restore purchases/);
+
+  expectHeading('Lifetime Premium');
+});
+
+test('Restore purchases shows the offline message', async () => {
+  const app = await renderApp();
+  await openMenuItem('Settings');
+  await setDevSettings(app, { isOffline: true });
+
+  await press(/^Restore purchases/);
+
+  expect(screen.getByText("You're offline — try again when connected")).toBeOnTheScreen();
+});
+
+test('deleting the account removes premium', async () => {
+  await renderApp({ plan: 'monthly' });
+  await openAccount();
+
+  await press('Delete account');
+  await press('Yes, delete it');
+
+  expectHeading('Free plan');
+});

@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+import { DAY_MS, MINUTE_MS } from '@/domain/time';
+import { createDevice } from '../support/device';
+import { backgroundApp, press, renderApp } from '../support/renderApp';
+import { startFreeMock } from '../support/storeActions';
+import { expectPracticeSetup, openPremiumTopic, setDevSettings } from './accountActions';
+
+async function stayOffline(durationMs) {
+  const app = await renderApp({ plan: 'monthly' });
+  await setDevSettings(app, { isOffline: true });
+  await backgroundApp(app, durationMs);
+  return app;
+}
+
+describe('a subscriber offline', () => {
+  test('sees no notice just before day 5', async () => {
+    await stayOffline(5 * DAY_MS - MINUTE_MS);
+    expect(screen.queryByText(/^Go online/)).toBeNull();
+  });
+
+  test('sees a notice on day 5', async () => {
+    await stayOffline(5 * DAY_MS);
+    expect(screen.getByText('Go online within 2 days to keep Premium open.')).toBeOnTheScreen();
+  });
+
+  test('opens a premium topic just inside 7 days', async () => {
+    await stayOffline(7 * DAY_MS - MINUTE_MS);
+    await openPremiumTopic();
+    expectPracticeSetup();
+  });
+
+  test('is offered a check and no plans just past 7 days', async () => {
+    await stayOffline(7 * DAY_MS + MINUTE_MS);
+    await openPremiumTopic();
+    expect(screen.getByRole('button', { name: 'Check my plan' })).toBeOnTheScreen();
+    expect(screen.queryByRole('radio')).toBeNull();
+  });
+
+  test('gets premium back on reconnection', async () => {
+    const app = await stayOffline(8 * DAY_MS);
+    await setDevSettings(app, { isOffline: false });
+    await openPremiumTopic();
+    expectPracticeSetup();
+  });
+});
+
+test('asks a subscriber whose session has ended to sign in', async () => {
+  const app = await renderApp({ plan: 'monthly' });
+  await setDevSettings(app, { fakeEntitlement: null });
+  await backgroundApp(app, 6 * DAY_MS);
+  expect(screen.getByText('Sign in within 1 day to keep Premium open.')).toBeOnTheScreen();
+});
+
+describe('the ad banner', () => {
+  const queryBanner = () => screen.queryByLabelText(/^Ad: /, { includeHiddenElements: true });
+
+  test('opens the Paywall for a free user', async () => {
+    await renderApp();
+    await press(/^Ad: /);
+    expect(screen.getByRole('heading', { name: 'Revise the whole syllabus' })).toBeOnTheScreen();
+  });
+
+  test('is absent for a premium user', async () => {
+    await renderApp({ plan: 'monthly' });
+    expect(queryBanner()).toBeNull();
+  });
+
+  test('is absent while a mock is running', async () => {
+    await renderApp({ prepare: ({ stores }) => startFreeMock(stores) });
+    expect(queryBanner()).toBeNull();
+  });
+
+  test('is absent, with no error, when the provider fails', async () => {
+    const ads = { loadBanner: () => Promise.reject(new Error('The ad network is unreachable')) };
+    await renderApp({ device: createDevice({ ads }) });
+    expect(queryBanner()).toBeNull();
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+});

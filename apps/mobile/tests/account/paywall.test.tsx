@@ -1,0 +1,160 @@
+import { screen } from '@testing-library/react-native';
+import { MINUTE_MS } from '@/domain/time';
+import { advanceTime, backgroundApp, press, renderApp, restartApp } from '../support/renderApp';
+import {
+  BUY_LIFETIME,
+  expectHeading,
+  expectPracticeSetup,
+  openAccount,
+  openPremiumTopic,
+  setDevSettings,
+} from './accountActions';
+import { createServerDevice, getCheckoutRedirect, hangForever, LIFETIME } from './fakeServer';
+
+const OFFLINE_TEXT = "You're offline — try again when connected";
+
+async function openPaywall(options) {
+  const app = await renderApp(options);
+  await openPremiumTopic();
+  return app;
+}
+
+async function buyOnServer(openPage) {
+  const device = createServerDevice();
+  device.browser.openPage.mockImplementation(openPage);
+  const app = await openPaywall({ device });
+  await press(BUY_LIFETIME);
+  return app;
+}
+
+test('states the price, the renewal and how to cancel', async () => {
+  await openPaywall();
+
+  await press(/^Monthly, /, 'radio');
+
+  expect(
+    screen.getByText(
+      'Renews at £3.99 a month until you cancel. Cancel any time in Settings, under Account.',
+    ),
+  ).toBeOnTheScreen();
+});
+
+test('asks a signed-out user to sign in before paying', async () => {
+  await openPaywall();
+
+  await press(BUY_LIFETIME);
+
+  expectHeading('Sign in to buy');
+});
+
+test('opens the locked topic after a purchase', async () => {
+  await openPaywall({ plan: 'none' });
+
+  await press(BUY_LIFETIME);
+
+  expectPracticeSetup();
+});
+
+test.each([
+  ['cancelled', 'Payment cancelled'],
+  ['refused', 'Payment declined'],
+  ['expired', 'Your plan has ended'],
+  ['slow', 'No answer yet'],
+])('shows the outcome of a %s purchase', async (billingResult, expectedHeading) => {
+  const app = await openPaywall({ plan: 'none' });
+  await setDevSettings(app, { billingResult });
+
+  await press(BUY_LIFETIME);
+  await advanceTime(15_000);
+
+  expectHeading(expectedHeading);
+});
+
+test('Try again repeats a purchase that failed offline', async () => {
+  const app = await openPaywall({ plan: 'none' });
+  await setDevSettings(app, { isOffline: true });
+  await press(BUY_LIFETIME);
+  expect(screen.getByText(OFFLINE_TEXT)).toBeOnTheScreen();
+  await setDevSettings(app, { isOffline: false });
+
+  await press('Try again');
+
+  expectPracticeSetup();
+});
+
+test('loads the prices when the connection returns', async () => {
+  const app = await openPaywall({
+    prepare: ({ devSettings }) => devSettings.setState({ isOffline: true }),
+  });
+  expect(screen.getByText(OFFLINE_TEXT)).toBeOnTheScreen();
+
+  await setDevSettings(app, { isOffline: false });
+
+  expect(screen.getByRole('button', { name: BUY_LIFETIME })).toBeOnTheScreen();
+});
+
+test('says that purchases are unavailable', async () => {
+  await openPaywall({
+    prepare: ({ devSettings }) => devSettings.setState({ billingResult: 'unavailable' }),
+  });
+
+  expect(screen.getByText(/^Purchases are unavailable/)).toBeOnTheScreen();
+});
+
+test('Restore signs in, then says that the account has no purchase', async () => {
+  await openPaywall();
+
+  await press('Restore');
+
+  expectHeading('Nothing to restore');
+});
+
+test('lets a subscriber switch to lifetime', async () => {
+  await renderApp({ plan: 'monthly' });
+  await openAccount();
+  await press(/^Switch to lifetime/);
+
+  await press('Switch · £14.99 once');
+
+  expectHeading('Lifetime Premium');
+});
+
+test('shows Confirming payment until the event arrives', async () => {
+  const app = await buyOnServer(async () => getCheckoutRedirect('paid'));
+  expectHeading('Confirming payment');
+
+  app.server.entitlement = LIFETIME;
+  await advanceTime(2000);
+
+  expectPracticeSetup();
+});
+
+test('offers Check again when no event arrives in a minute', async () => {
+  await buyOnServer(async () => getCheckoutRedirect('paid'));
+
+  await advanceTime(MINUTE_MS);
+
+  expect(screen.getByRole('button', { name: 'Check again' })).toBeOnTheScreen();
+});
+
+test('opens the locked topic when the foreground event precedes the browser result', async () => {
+  let closeBrowser;
+  const app = await buyOnServer(() => new Promise((resolve) => (closeBrowser = resolve)));
+  app.server.entitlement = LIFETIME;
+
+  await backgroundApp(app, MINUTE_MS);
+  closeBrowser(getCheckoutRedirect('paid'));
+  await advanceTime(1000);
+
+  expectPracticeSetup();
+});
+
+test('a purchase paid just before a kill shows on the next launch', async () => {
+  const app = await buyOnServer(hangForever);
+  app.server.entitlement = LIFETIME;
+
+  await restartApp(app);
+
+  await openPremiumTopic();
+  expectPracticeSetup();
+});
