@@ -1,4 +1,5 @@
-import { countBy } from 'es-toolkit';
+// The app bundles this file, and Metro would include all of es-toolkit for a root import.
+import { countBy } from 'es-toolkit/array/countBy';
 
 export interface PackFault {
   itemId: string;

@@ -1,4 +1,5 @@
-import { groupBy, uniq } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import {
   BEHAVIOURAL_TOPIC_ID,
   CASE_STUDY_QUESTION_COUNT,
