@@ -8,8 +8,14 @@ export interface VerticalExtent {
 
 /** The measured geometry of a chapter. It is kept out of React state, so measuring renders nothing. */
 export class ReaderLayout {
+  /** True while a finger is scrolling or selecting, when the text must not move under it. */
+  isTouchActive = false;
   private readonly paragraphTops: number[] = [];
   private readonly paragraphLines: (readonly TextLine[])[] = [];
+
+  setTouchActive(isTouchActive: boolean): void {
+    this.isTouchActive = isTouchActive;
+  }
 
   setParagraphTop(paragraphIndex: number, top: number): void {
     this.paragraphTops[paragraphIndex] = top;

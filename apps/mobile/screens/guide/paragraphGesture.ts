@@ -38,9 +38,11 @@ class ParagraphSelection {
   }
 
   startSelection(point: Point): void {
+    this.options.layout.setTouchActive(true);
     this.anchor = point;
     this.isDragging = false;
-    this.setRange(this.findSentenceAt(point) ?? null);
+    const sentence = this.findSentenceAt(point);
+    if (sentence) this.setRange(sentence);
   }
 
   extendSelection(point: Point): void {
@@ -52,7 +54,9 @@ class ParagraphSelection {
 
   endSelection(isCompleted: boolean): void {
     if (isCompleted && this.range) this.options.onSelect(this.range);
-    this.setRange(null);
+    this.range = null;
+    this.options.onChangeSelection(null);
+    this.options.layout.setTouchActive(false);
   }
 
   private getOffset(point: Point): number {
@@ -63,10 +67,10 @@ class ParagraphSelection {
     return findSentence(this.options.sentences, this.options.paragraphIndex, this.getOffset(point));
   }
 
-  private setRange(range: TextRange | null): void {
-    if (range?.start === this.range?.start && range?.end === this.range?.end) return;
+  private setRange(range: TextRange): void {
+    if (range.start === this.range?.start && range.end === this.range.end) return;
     this.range = range;
-    if (range) playTapHaptic();
+    playTapHaptic();
     this.options.onChangeSelection(range);
   }
 }

@@ -50,7 +50,7 @@ export function useReaderScroll({
 
   useEffect(() => {
     const extent = currentRange && layout.getExtent(currentRange);
-    if (!extent) return;
+    if (!extent || layout.isTouchActive) return;
     const { top, height } = viewportRef.current;
     if (extent.top >= top && extent.bottom <= top + height - 2 * SCROLL_MARGIN) return;
     scrollRef.current?.scrollTo({ y: extent.top - SCROLL_MARGIN, animated: !isMotionReduced });
@@ -58,10 +58,14 @@ export function useReaderScroll({
 
   const scrollProps: ScrollViewProps = {
     scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS,
+    onScrollBeginDrag: () => layout.setTouchActive(true),
+    onScrollEndDrag: () => layout.setTouchActive(false),
     onLayout({ nativeEvent }) {
       viewportRef.current.height = nativeEvent.layout.height;
     },
     onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+      // A trailing event from a view that is no longer laid out has no size.
+      if (contentSize.height === 0) return;
       viewportRef.current.top = contentOffset.y;
       const heightBelow = contentSize.height - contentOffset.y - layoutMeasurement.height;
       if (heightBelow <= END_DISTANCE) markRead(chapterId);

@@ -90,7 +90,9 @@ export function MockRunScreen(): ReactElement | null {
           <Text variant="captionStrong" color="textSecondary">
             {`Question ${questionIndex + 1} of ${attempt.total}`}
           </Text>
-          <ProgressBar fraction={(questionIndex + 1) / attempt.total} style={styles.flexible} />
+          {!isCompact && (
+            <ProgressBar fraction={(questionIndex + 1) / attempt.total} style={styles.flexible} />
+          )}
           <ReadQuestionButton question={translatedQuestion} shuffleSeed={attempt.id} />
         </Row>
         <QuestionCard
@@ -115,5 +117,9 @@ export function MockRunScreen(): ReactElement | null {
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
-  progressRow: { marginVertical: -SPACING.sm, marginRight: -SPACING.md },
+  progressRow: {
+    justifyContent: 'space-between',
+    marginVertical: -SPACING.sm,
+    marginRight: -SPACING.md,
+  },
 });

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { ScrollView, Text } from 'react-native';
 import { FAKE_VOICES } from '@/dev/fakes/FakeSpeechService';
@@ -104,6 +104,16 @@ test('a spoken sentence below the viewport is scrolled into view', async () => {
   await finishUtterances(app, 3);
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 1058, animated: true });
+});
+
+test('the text does not scroll under a finger that is dragging it', async () => {
+  const app = await startListening();
+  fireEvent(screen.getByTestId('chapter-scroll'), 'scrollBeginDrag');
+  ScrollView.prototype.scrollTo.mockClear();
+
+  await finishUtterances(app, 3);
+
+  expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
 });
 
 test('the screen is kept awake only once listening starts', async () => {
