@@ -1,5 +1,12 @@
 import type { QuestionSummary } from '@hardhat-ready/content';
 import { isAnswered, type Answer } from './attempt';
+import {
+  applyRepeatedAnswer,
+  applySpacedAnswer,
+  createReviewState,
+  MIN_SPACING_MS,
+  type ReviewState,
+} from './reviewState';
 
 export const WEAK_ACCURACY_LIMIT = 0.8;
 export const WEAK_TOPIC_MIN_ANSWER_COUNT = 10;
@@ -9,10 +16,26 @@ export interface QuestionStat {
   correct: number;
   lastAnsweredAt: number;
   lastWrongAt: number | null;
+  review: ReviewState;
 }
 
 /** Keyed by question id. A question that was never answered has no entry. */
 export type QuestionStats = Record<string, QuestionStat>;
+
+/** Whether an answer at `now` would only repeat a question that was just seen. */
+export function isRecentlyAnswered(stat: QuestionStat, now: number): boolean {
+  return now - stat.lastAnsweredAt < MIN_SPACING_MS;
+}
+
+function getNextReview(
+  stat: QuestionStat | undefined,
+  isCorrect: boolean,
+  answeredAt: number,
+): ReviewState {
+  if (!stat) return createReviewState(isCorrect, answeredAt);
+  if (isRecentlyAnswered(stat, answeredAt)) return applyRepeatedAnswer(stat.review, isCorrect);
+  return applySpacedAnswer(stat.review, isCorrect, answeredAt);
+}
 
 function applyAnswer(
   stat: QuestionStat | undefined,
@@ -26,6 +49,7 @@ function applyAnswer(
     correct: (stat?.correct ?? 0) + (isCorrect ? 1 : 0),
     lastAnsweredAt: Math.max(stat?.lastAnsweredAt ?? 0, answeredAt),
     lastWrongAt: isCorrect ? lastWrongAt : Math.max(lastWrongAt ?? 0, answeredAt),
+    review: getNextReview(stat, isCorrect, answeredAt),
   };
 }
 

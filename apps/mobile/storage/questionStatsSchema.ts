@@ -8,5 +8,12 @@ export const questionStatsSchema: z.ZodType<QuestionStats> = z.record(
     correct: z.number(),
     lastAnsweredAt: z.number(),
     lastWrongAt: z.number().nullable(),
+    review: z.object({
+      stability: z.number(),
+      difficulty: z.number(),
+      reviewedAt: z.number(),
+      isFirstCorrect: z.boolean(),
+      outcomes: z.string(),
+    }),
   }),
 );

@@ -1,21 +1,26 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
-import PlayIcon from 'react-native-heroicons/solid/PlayIcon';
+import { ReadinessRing } from '@/components/ReadinessRing';
 import { TestDateSheet } from '@/components/TestDateSheet';
-import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Column } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { formatCount, formatShortDate } from '@/domain/format';
-import { MOCK_PASS_MARK } from '@/domain/mockExam';
 import { countDaysBetween, parseLocalDate, type LocalDate } from '@/domain/time';
+import { useIsCompact } from '@/hooks/useIsCompact';
+import { useReadiness } from '@/hooks/useReadiness';
 import { useStoreState } from '@/hooks/useStoreState';
 import { useToday } from '@/hooks/useToday';
+import { DueMockRow } from './DueMockRow';
+import { PlanButton } from './PlanButton';
+import { ReadinessSummary } from './ReadinessSummary';
+
+/** On a narrower window the ring sits beside the summary only, under the heading. */
+const MIN_WIDE_LAYOUT_WIDTH = 375;
 
 function getCountdownText(
   testDate: LocalDate | null,
@@ -31,39 +36,52 @@ function getCountdownText(
   };
 }
 
-export function CountdownCard(): ReactElement {
-  const navigation = useNavigation();
+function CountdownHeading(): ReactElement {
   const testDate = useStoreState('settings', (state) => state.settings.testDate);
   const { dateText, title } = getCountdownText(testDate, useToday());
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
+    <Column gap="xs">
+      <Touchable label={dateText} onPress={() => setIsPickerOpen(true)} style={styles.date}>
+        <Text variant="captionStrong" color="accent">
+          {dateText}
+        </Text>
+        <Icon icon={PencilSquareIcon} size={16} color="accent" />
+      </Touchable>
+      <Text role="heading" variant="title" color="onHero">
+        {title}
+      </Text>
+      {isPickerOpen && <TestDateSheet onClose={() => setIsPickerOpen(false)} />}
+    </Column>
+  );
+}
+
+export function CountdownCard(): ReactElement {
+  const readiness = useReadiness();
+  const isCompact = useIsCompact();
+  const isWide = useWindowDimensions().width >= MIN_WIDE_LAYOUT_WIDTH && !isCompact;
+  return (
     <HeroCard>
       <Column gap="xs">
-        <Touchable label={dateText} onPress={() => setIsPickerOpen(true)} style={styles.date}>
-          <Text variant="captionStrong" color="accent">
-            {dateText}
-          </Text>
-          <Icon icon={PencilSquareIcon} size={16} color="accent" />
-        </Touchable>
-        <Text role="heading" variant="title" color="onHero">
-          {title}
-        </Text>
-        <Text variant="caption" color="onHeroSecondary">
-          {`You need ${MOCK_PASS_MARK} out of 50 to pass.`}
-        </Text>
+        {!isWide && <CountdownHeading />}
+        <Row gap="sm" style={isCompact && styles.stacked}>
+          <Column gap="xs" isFlexible={!isCompact}>
+            {isWide && <CountdownHeading />}
+            <ReadinessSummary readiness={readiness} />
+          </Column>
+          {(readiness.estimate || !isCompact) && <ReadinessRing estimate={readiness.estimate} />}
+        </Row>
       </Column>
-      <Button
-        title="Start practising"
-        variant="accent"
-        icon={PlayIcon}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Practice' })}
-      />
-      {isPickerOpen && <TestDateSheet onClose={() => setIsPickerOpen(false)} />}
+      <Column gap="sm">
+        <PlanButton />
+        {readiness.estimate && <DueMockRow />}
+      </Column>
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
+  stacked: { flexDirection: 'column-reverse', alignItems: 'stretch' },
   date: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,14 +1,18 @@
 import type { MockExam } from '@hardhat-ready/content';
 import { useState, type ReactElement } from 'react';
 import ClipboardDocumentCheckIcon from 'react-native-heroicons/outline/ClipboardDocumentCheckIcon';
+import SparklesIcon from 'react-native-heroicons/outline/SparklesIcon';
 import { getPassText, PassBadge } from '@/components/PassBadge';
 import { ResumeMockRow } from '@/components/ResumeMockRow';
 import { TabHeader } from '@/components/TabHeader';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListScreen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
+import type { AttemptSetup } from '@/domain/attempt';
 import { isUnlocked } from '@/domain/entitlement';
+import { FRESH_MOCK_TITLE } from '@/domain/freshMock';
 import { MOCK_PASS_MARK } from '@/domain/mockExam';
+import { useAssembleFreshMock } from '@/hooks/useAssembleFreshMock';
 import { useIsPremium } from '@/hooks/useIsPremium';
 import { useLibrary } from '@/hooks/useLibrary';
 import { useOpenPaywall } from '@/hooks/useOpenPaywall';
@@ -21,7 +25,8 @@ export function MockListScreen(): ReactElement {
   const { bestMockScores } = useProgress();
   const isPremium = useIsPremium();
   const openPaywall = useOpenPaywall();
-  const [selectedExam, setSelectedExam] = useState<MockExam | null>(null);
+  const assembleFreshMock = useAssembleFreshMock();
+  const [setup, setSetup] = useState<AttemptSetup | null>(null);
 
   function renderExam({ item: exam }: { item: MockExam }): ReactElement {
     const bestScore = bestMockScores[exam.id];
@@ -36,7 +41,7 @@ export function MockListScreen(): ReactElement {
         status={isTaken ? getPassText(isPassed) : undefined}
         accessory={isTaken && <PassBadge isPassed={isPassed} />}
         isLocked={isLocked}
-        onPress={() => (isLocked ? openPaywall() : setSelectedExam(exam))}
+        onPress={() => (isLocked ? openPaywall() : setSetup({ ...exam, mockExamId: exam.id }))}
       />
     );
   }
@@ -51,15 +56,18 @@ export function MockListScreen(): ReactElement {
           <Column>
             <ResumeMockRow />
             <MockRulesCard />
+            <ListRow
+              icon={SparklesIcon}
+              tone="accent"
+              title={FRESH_MOCK_TITLE}
+              subtitle="Questions you’ve seen least"
+              isLocked={!isPremium}
+              onPress={() => (isPremium ? setSetup(assembleFreshMock()) : openPaywall())}
+            />
           </Column>
         }
       />
-      {selectedExam && (
-        <StartMockSheet
-          setup={{ ...selectedExam, mockExamId: selectedExam.id }}
-          onClose={() => setSelectedExam(null)}
-        />
-      )}
+      {setup && <StartMockSheet setup={setup} onClose={() => setSetup(null)} />}
     </>
   );
 }

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import ChevronRightIcon from 'react-native-heroicons/outline/ChevronRightIcon';
+import LockClosedIcon from 'react-native-heroicons/solid/LockClosedIcon';
+import { getTopicIcon } from '@/components/topicIcons';
+import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { isUnlocked } from '@/domain/entitlement';
+import type { TopicRisk } from '@/domain/readiness';
+import { useIsCompact } from '@/hooks/useIsCompact';
+import { useIsPremium } from '@/hooks/useIsPremium';
+import { useLibrary } from '@/hooks/useLibrary';
+import { useOpenTopic } from '@/hooks/useOpenTopic';
+
+export function LostMarksRow({ risk }: { risk: TopicRisk }): ReactElement {
+  const topic = useLibrary().getTopic(risk.topicId);
+  const isLocked = !isUnlocked(topic, useIsPremium());
+  const isCompact = useIsCompact();
+  const openTopic = useOpenTopic();
+  const marksText = `About ${risk.lostMarks.toFixed(1)} marks to gain`;
+  return (
+    <Touchable
+      label={`${topic.name}, ${marksText}${isLocked ? ', Locked' : ''}`}
+      onPress={() => openTopic(topic)}
+      style={styles.row}
+    >
+      {!isCompact && (
+        <IconTile icon={getTopicIcon(topic.id)} tone={isLocked ? 'neutral' : 'primary'} size={40} />
+      )}
+      <Column gap="none" isFlexible>
+        <Text variant="bodyStrong">{topic.name}</Text>
+        <Text variant="caption" color="textSecondary">
+          {marksText}
+        </Text>
+      </Column>
+      <Icon icon={isLocked ? LockClosedIcon : ChevronRightIcon} size={20} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ReadinessRing } from '@/components/ReadinessRing';
+import {
+  getEvidenceText,
+  getPassChanceText,
+  getRangeText,
+  VERDICT_TITLES,
+} from '@/components/readinessText';
+import { Card, HeroCard } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { formatNumber } from '@/domain/format';
+import { MOCK_PASS_MARK } from '@/domain/mockExam';
+import { getLargestRisks, type Readiness, type ScoreEstimate } from '@/domain/readiness';
+import { useIsCompact } from '@/hooks/useIsCompact';
+import { useIsPremium } from '@/hooks/useIsPremium';
+import { useLibrary } from '@/hooks/useLibrary';
+import { useReadiness } from '@/hooks/useReadiness';
+import { LostMarksRow } from './LostMarksRow';
+
+function getOutlookText(readiness: Readiness, estimate: ScoreEstimate, isPremium: boolean): string {
+  const uncoveredCount = readiness.topicRisks.length - readiness.coveredTopicCount;
+  if (uncoveredCount === 0) return getPassChanceText(estimate);
+  const nextStep = isPremium ? 'Today’s plan will cover the rest.' : 'Premium opens every topic.';
+  return `This is a rough guide, because the test covers topics you have barely tried. ${nextStep}`;
+}
+
+export function ReadinessCard(): ReactElement {
+  const readiness = useReadiness();
+  const { estimate, seenCount, coveredTopicCount, topicRisks } = readiness;
+  const questionCount = useLibrary().questionSummaries.length;
+  const isPremium = useIsPremium();
+  const isCompact = useIsCompact();
+  const largestRisks = getLargestRisks(readiness);
+  return (
+    <>
+      <HeroCard>
+        <Row style={isCompact && styles.stacked}>
+          <Column gap="xs" isFlexible={!isCompact}>
+            <Text variant="captionStrong" color="accent">
+              Will I pass?
+            </Text>
+            <Text role="heading" variant="question" color="onHero">
+              {estimate ? VERDICT_TITLES[estimate.verdict] : 'No score yet'}
+            </Text>
+            <Text variant="caption" color="onHeroSecondary">
+              {estimate
+                ? `Likely score: ${getRangeText(estimate)}.\nYou need ${MOCK_PASS_MARK} to pass.`
+                : getEvidenceText(readiness)}
+            </Text>
+          </Column>
+          {(estimate || !isCompact) && <ReadinessRing estimate={estimate} />}
+        </Row>
+        {estimate && (
+          <Column gap="xs">
+            <Text variant="captionStrong" color="onHero">
+              {getOutlookText(readiness, estimate, isPremium)}
+            </Text>
+            <Text variant="caption" color="onHeroSecondary">
+              {`Based on ${formatNumber(seenCount)} of ${formatNumber(questionCount)} questions, with ${coveredTopicCount} of ${topicRisks.length} topics covered. Repeating a question straight away won’t raise it.`}
+            </Text>
+          </Column>
+        )}
+      </HeroCard>
+      {largestRisks.length > 0 && (
+        <Card>
+          <Text role="heading" variant="heading">
+            Where the marks are
+          </Text>
+          {largestRisks.map((risk) => (
+            <LostMarksRow key={risk.topicId} risk={risk} />
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+});
