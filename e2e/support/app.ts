@@ -11,6 +11,8 @@ export async function waitForLaunch(page) {
 
 /** Opens the dev entry past onboarding, on fake billing, unless the options say otherwise. */
 export async function openApp(page, { plan, history, settings, devSettings } = {}) {
+  // Without a stack, the app would take content updates from any dev server that is running.
+  if (!devSettings?.serverUrl) await page.route('**/packs/**', (route) => route.abort());
   await page.addInitScript(
     (initialSettings) => {
       localStorage.devSettings ??= JSON.stringify(initialSettings);

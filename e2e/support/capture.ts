@@ -37,6 +37,9 @@ function scaleText(fontScale) {
       line-height: calc(${lineHeight} * ${scale}) !important;
     }`;
   });
+  rules.push(
+    '[data-text-index] span { font-size: inherit !important; line-height: inherit !important; }',
+  );
   const style = Object.assign(document.createElement('style'), { id: 'font-scale' });
   document.head.appendChild(style).textContent = rules.join('\n');
 }

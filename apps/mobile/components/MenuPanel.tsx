@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { APP_NAME } from '@/constants/messages';
 import { MOTION_DURATION_MS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useAccountSummary } from '@/hooks/useAccountSummary';
 import { useIsPremium } from '@/hooks/useIsPremium';
 import { AppLogo } from './AppLogo';
 import { MENU_ITEMS } from './menuItems';
@@ -25,6 +26,7 @@ export function MenuPanel({ onClose }: { onClose(): void }): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isPremium = useIsPremium();
+  const accountSummary = useAccountSummary();
 
   function openRoute(routeName: (typeof MENU_ITEMS)[number]['routeName'] | 'Paywall'): void {
     onClose();
@@ -50,7 +52,7 @@ export function MenuPanel({ onClose }: { onClose(): void }): ReactElement {
             <Column gap="none">
               <Text variant="question">{APP_NAME}</Text>
               <Text variant="caption" color="textSecondary">
-                {isPremium ? 'Premium plan' : 'Free plan'}
+                {accountSummary}
               </Text>
             </Column>
           </Column>

@@ -10,6 +10,8 @@ import { APP_NAME } from '@/constants/messages';
 import { useStores } from '@/contexts/AppContext';
 import { useTheme, type Theme } from '@/contexts/ThemeContext';
 import { useAppRefresh } from '@/hooks/useAppRefresh';
+import { usePackRefresh } from '@/hooks/usePackRefresh';
+import { useReminderSchedule } from '@/hooks/useReminderSchedule';
 import { RootStack } from './RootStack';
 
 function createNavigationTheme({ name, colors }: Theme): NavigationTheme {
@@ -27,6 +29,8 @@ export function AppNavigator(): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   useAppRefresh();
+  usePackRefresh(navigationRef);
+  useReminderSchedule();
 
   // A mock can expire on any screen, or before launch.
   const showMockResult = useCallback((): void => {

@@ -6,16 +6,22 @@ import { BlurView } from 'expo-blur';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import AcademicCapIcon from 'react-native-heroicons/outline/AcademicCapIcon';
+import BookOpenIcon from 'react-native-heroicons/outline/BookOpenIcon';
+import ChartBarIcon from 'react-native-heroicons/outline/ChartBarIcon';
 import ClipboardDocumentCheckIcon from 'react-native-heroicons/outline/ClipboardDocumentCheckIcon';
 import HomeIcon from 'react-native-heroicons/outline/HomeIcon';
 import SolidAcademicCapIcon from 'react-native-heroicons/solid/AcademicCapIcon';
+import SolidBookOpenIcon from 'react-native-heroicons/solid/BookOpenIcon';
+import SolidChartBarIcon from 'react-native-heroicons/solid/ChartBarIcon';
 import SolidClipboardDocumentCheckIcon from 'react-native-heroicons/solid/ClipboardDocumentCheckIcon';
 import SolidHomeIcon from 'react-native-heroicons/solid/HomeIcon';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconComponent } from '@/components/ui/Icon';
 import { TEXT_STYLES } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { GuideScreen } from '@/screens/guide/GuideScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
+import { InsightsScreen } from '@/screens/insights/InsightsScreen';
 import { MockListScreen } from '@/screens/mock/MockListScreen';
 import { TopicListScreen } from '@/screens/practice/TopicListScreen';
 import { playTapHaptic } from '@/services/feedback';
@@ -77,6 +83,16 @@ export function TabNavigator(): ReactElement {
           ClipboardDocumentCheckIcon,
           SolidClipboardDocumentCheckIcon,
         )}
+      />
+      <Tabs.Screen
+        name="Guide"
+        component={GuideScreen}
+        options={createTabOptions('Guide', BookOpenIcon, SolidBookOpenIcon)}
+      />
+      <Tabs.Screen
+        name="Insights"
+        component={InsightsScreen}
+        options={createTabOptions('Insights', ChartBarIcon, SolidChartBarIcon)}
       />
     </Tabs.Navigator>
   );

@@ -1,14 +1,19 @@
 import { bundledContent } from '@hardhat-ready/content/bundle';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { PixelRatio } from 'react-native';
+import { PixelRatio, Text } from 'react-native';
+import { createDeviceAccountServices } from './account/accountServices';
 import { premiumAdProvider } from './ads';
-import { unavailableBillingService } from './billing/unavailableBillingService';
 import { systemClock } from './clock';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
+import { DeviceWebPage } from './DeviceWebPage';
+import { deviceFileTransfer } from './fileTransfer';
 import { deviceLifecycle } from './lifecycle';
 import { deviceNetworkMonitor } from './network';
+import { createDevicePackServices } from './packs/packServices';
 import { systemRandomSource } from './random';
+import { createDeviceReminderScheduler } from './reminders';
 import type { Services } from './Services';
+import { deviceSpeechService } from './speech';
 
 export function createDeviceServices(apiBaseUrl: string): Services {
   return {
@@ -18,8 +23,14 @@ export function createDeviceServices(apiBaseUrl: string): Services {
     random: systemRandomSource,
     lifecycle: deviceLifecycle,
     network: deviceNetworkMonitor,
-    billing: unavailableBillingService,
+    ...createDeviceAccountServices(apiBaseUrl),
+    packs: createDevicePackServices(apiBaseUrl),
+    speech: deviceSpeechService,
     ads: premiumAdProvider,
+    reminders: createDeviceReminderScheduler(),
+    fileTransfer: deviceFileTransfer,
+    MeasuredText: Text,
+    WebPage: DeviceWebPage,
     DateTimePicker: DeviceDateTimePicker,
     getFontScale: () => PixelRatio.getFontScale(),
   };

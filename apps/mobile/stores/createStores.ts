@@ -3,14 +3,20 @@ import type { HistorySummary } from '@/domain/history';
 import type { Services } from '@/services/Services';
 import { AppStorage } from '@/storage/AppStorage';
 import type { StorageEntry } from '@/storage/storageKey';
+import { createAccountStore, type AccountState } from './accountStore';
+import { createCardStore, type CardState } from './cardStore';
 import { createContentStore, type ContentState } from './contentStore';
 import { createEntitlementStore, type EntitlementState } from './entitlementStore';
 import { createFlagStore, type FlagState } from './flagStore';
+import { createGuideStore, type GuideState } from './guideStore';
+import { createHighlightStore, type HighlightState } from './highlightStore';
 import { createHistoryStore, type HistoryState } from './historyStore';
 import { createMockStore, type MockState } from './mockStore';
+import { createPackStore, type PackState } from './packStore';
 import { createPracticeStore, type PracticeState } from './practiceStore';
 import { createProgressStore } from './progressStore';
 import { createSettingsStore, type SettingsState } from './settingsStore';
+import { createSpeechStore, type SpeechState } from './speechStore';
 import { createStatusStore, type StatusState } from './statusStore';
 import type { Loadable } from './storeContext';
 import { createTimeStore, type TimeState } from './timeStore';
@@ -26,6 +32,12 @@ export interface StoreStates {
   practice: PracticeState;
   mock: MockState;
   progress: HistorySummary;
+  speech: SpeechState;
+  guide: GuideState;
+  highlights: HighlightState;
+  cards: CardState;
+  packs: PackState;
+  account: AccountState;
 }
 
 export type Stores = { [Name in keyof StoreStates]: StoreApi<StoreStates[Name]> } & {
@@ -57,13 +69,19 @@ export function createStores(services: Services): Stores {
   const practice = createPracticeStore({ ...context, history, flags });
   const mock = createMockStore({ ...context, history, flags });
   const progress = createProgressStore(history, practice);
+  const speech = createSpeechStore(context, settings);
+  const guide = createGuideStore(context);
+  const highlights = createHighlightStore(context);
+  const cards = createCardStore(context, history);
+  const packs = createPackStore(context, { settings, content, mock });
+  const account = createAccountStore(context, entitlement);
 
   async function loadDeviceStores(): Promise<void> {
-    await loadStores(settings, entitlement);
+    await loadStores(settings, entitlement, account);
   }
 
   async function loadProgressStores(): Promise<void> {
-    await loadStores(history, flags);
+    await loadStores(history, flags, guide, highlights, cards);
     await loadStores(practice, mock);
   }
 
@@ -72,6 +90,7 @@ export function createStores(services: Services): Stores {
     try {
       await storage.open(async () => {
         await Promise.all([loadDeviceStores(), loadProgressStores()]);
+        await loadStores(packs);
       });
       mock.getState().updateTimer();
       status.setState({ loadState: 'ready' });
@@ -100,6 +119,12 @@ export function createStores(services: Services): Stores {
     practice,
     mock,
     progress,
+    speech,
+    guide,
+    highlights,
+    cards,
+    packs,
+    account,
     storage,
     load,
     replaceProgress,

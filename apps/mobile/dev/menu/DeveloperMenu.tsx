@@ -14,6 +14,7 @@ import { createDevControls, type DevControls } from '../devControls';
 import type { DevSettingsStore } from '../devSettings';
 import { LONG_HISTORY, TYPICAL_HISTORY } from '../sampleHistory';
 import { BillingSection } from './BillingSection';
+import { DownloadSection } from './DownloadSection';
 import { MenuSection } from './MenuSection';
 
 declare global {
@@ -88,6 +89,7 @@ export function DeveloperMenu({
         }}
       />
       <BillingSection controls={controls} />
+      <DownloadSection controls={controls} />
     </Sheet>
   );
 }

@@ -16,7 +16,7 @@ export function MockRulesCard(): ReactElement {
   return (
     <HeroCard>
       <Text variant="bodyStrong" color="onHero">
-        Same length and pass mark as the real test
+        Timed like the real test
       </Text>
       <Row style={styles.rules}>
         {RULES.map(({ value, unit }) => (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppLogo } from '@/components/AppLogo';
 import { BenefitList } from '@/components/BenefitList';
+import { StudyLanguageRow } from '@/components/StudyLanguageRow';
 import { TestDateRow } from '@/components/TestDateRow';
 import { ThemeSelector } from '@/components/ThemeSelector';
 import { Button } from '@/components/ui/Button';
@@ -37,6 +38,7 @@ export function OnboardingScreen(): ReactElement {
         <BenefitList benefits={BENEFITS} />
       </HeroCard>
       <SectionTitle>Set it up your way</SectionTitle>
+      <StudyLanguageRow />
       <TestDateRow />
       <ThemeSelector />
       <Text variant="caption" color="textSecondary" isCentered>

@@ -1,16 +1,21 @@
 import { bundledContent } from '@hardhat-ready/content/bundle';
+import { Text } from 'react-native';
 import { createDevControls } from '@/dev/devControls';
 import { createDevSettingsStore } from '@/dev/devSettings';
 import { createFakeAdProvider } from '@/dev/fakes/fakeAdProvider';
-import { FakeBillingService } from '@/dev/fakes/FakeBillingService';
 import { createFakeClock } from '@/dev/fakes/fakeClock';
+import { FakeFileTransfer } from '@/dev/fakes/FakeFileTransfer';
 import { createFakeNetworkMonitor } from '@/dev/fakes/fakeNetworkMonitor';
+import { FakeReminderScheduler } from '@/dev/fakes/FakeReminderScheduler';
+import { FakeSpeechService } from '@/dev/fakes/FakeSpeechService';
 import { createFillableStore } from '@/dev/fakes/fillableStore';
 import { MemoryKeyValueStore } from '@/dev/fakes/MemoryKeyValueStore';
 import { createContentLibrary } from '@/domain/contentLibrary';
 import { createSeededRandom } from '@/domain/random';
 import { DeviceDateTimePicker } from '@/services/DeviceDateTimePicker';
 import { createStores } from '@/stores/createStores';
+import { createFakeAccountServices } from './fakeAccountServices';
+import { createFakePackServices } from './fakePackServices';
 
 export const library = createContentLibrary(bundledContent);
 
@@ -38,8 +43,14 @@ export function createDevice({ disk = new MemoryKeyValueStore(), ...serviceOverr
     random: { getNumber: createSeededRandom('test'), createId: () => `id-${++idCount}` },
     lifecycle: createFakeLifecycle(),
     network: createFakeNetworkMonitor(devSettings),
-    billing: new FakeBillingService(devSettings, clock),
+    ...createFakeAccountServices(devSettings, clock),
+    packs: createFakePackServices(devSettings),
+    speech: new FakeSpeechService(),
     ads: createFakeAdProvider(devSettings),
+    reminders: new FakeReminderScheduler(),
+    fileTransfer: new FakeFileTransfer(),
+    MeasuredText: Text,
+    WebPage: () => null,
     DateTimePicker: DeviceDateTimePicker,
     getFontScale: () => 1,
     ...serviceOverrides,
