@@ -1,11 +1,13 @@
 import type { Question } from '@hardhat-ready/content';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import CheckCircleIcon from 'react-native-heroicons/solid/CheckCircleIcon';
 import { ContentPicture } from '@/components/ContentPicture';
 import { RuleCitation } from '@/components/RuleCitation';
 import { TopicBadge } from '@/components/TopicBadge';
+import { getTopicIcon } from '@/components/topicIcons';
 import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
@@ -16,15 +18,28 @@ interface CardFaceProps {
   question: Question;
 }
 
+/** A longer stem, such as a case study, is set smaller to fit on the card. */
+const LONG_STEM_LENGTH = 110;
+/** In a shorter window the topic watermark would sit behind the stem. */
+const TALL_WINDOW_HEIGHT = 720;
+
 export function CardFront({ question }: CardFaceProps): ReactElement {
+  const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const hasSpareSpace =
+    isTallWindow && !question.imageRef && question.stem.length <= LONG_STEM_LENGTH;
   return (
     <ScrollView contentContainerStyle={styles.face} persistentScrollbar>
+      {hasSpareSpace && (
+        <View style={styles.watermark}>
+          <Icon icon={getTopicIcon(question.topicId)} size={120} color="primarySurface" />
+        </View>
+      )}
       <TopicBadge topicId={question.topicId} />
       <Column gap="lg" style={styles.body}>
-        {question.imageRef && <ContentPicture imageRef={question.imageRef} />}
-        <Text role="heading" variant="question">
+        <Text role="heading" variant={hasSpareSpace ? 'flashcard' : 'question'}>
           {question.stem}
         </Text>
+        {question.imageRef && <ContentPicture imageRef={question.imageRef} />}
       </Column>
     </ScrollView>
   );
@@ -47,6 +62,7 @@ export function CardBack({ question }: CardFaceProps): ReactElement {
 
 const styles = StyleSheet.create({
   face: { flexGrow: 1, gap: SPACING.md, padding: SPACING.gutter, paddingBottom: SPACING.md },
+  watermark: { position: 'absolute', right: SPACING.lg, bottom: SPACING.lg },
   badge: { alignSelf: 'flex-start' },
   body: { flexGrow: 1, justifyContent: 'center' },
 });

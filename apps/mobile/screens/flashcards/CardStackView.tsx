@@ -73,20 +73,23 @@ export function CardStackView({ title, round, currentId }: CardStackViewProps): 
   );
   return (
     <ScreenFrame header={<Header title={title} actions={actions} />} footer={footer}>
-      <Row gap="xs" style={styles.progress}>
-        <QuestionProgress questionIndex={markedCards.length} questionCount={questionIds.length} />
-        <UndoButton round={round} />
-      </Row>
-      <View style={styles.stack}>
-        {nextId && renderCard(nextId, 'next')}
-        {renderCard(currentId, 'current')}
-        {lastCard && renderCard(lastCard.questionId, lastCard.box)}
+      <View style={styles.content}>
+        <Row gap="xs" style={styles.progress}>
+          <QuestionProgress questionIndex={markedCards.length} questionCount={questionIds.length} />
+          <UndoButton round={round} />
+        </Row>
+        <View style={styles.stack}>
+          {nextId && renderCard(nextId, 'next')}
+          {renderCard(currentId, 'current')}
+          {lastCard && renderCard(lastCard.questionId, lastCard.box)}
+        </View>
       </View>
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flex: 1, overflow: 'hidden' },
   progress: { paddingLeft: SPACING.gutter, paddingRight: SPACING.sm },
-  stack: { flex: 1, overflow: 'hidden' },
+  stack: { flex: 1 },
 });

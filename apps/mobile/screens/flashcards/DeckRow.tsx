@@ -5,7 +5,7 @@ import XCircleIcon from 'react-native-heroicons/outline/XCircleIcon';
 import { getTopicIcon } from '@/components/topicIcons';
 import type { IconComponent } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { Column } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -58,15 +58,15 @@ export function DeckRow({ deckId, deck, counts, onPress }: DeckRowProps): ReactE
             <View style={{ flex: counts.learning, backgroundColor: colors.warningFill }} />
             <View style={{ flex: unmarkedCount }} />
           </View>
-          <Text variant="smallStrong" color="textSecondary">
+          <Row style={styles.counts}>
             <Text variant="smallStrong" color={counts.know > 0 ? 'success' : 'textSecondary'}>
               {knowText}
             </Text>
-            {' · '}
+
             <Text variant="smallStrong" color={counts.learning > 0 ? 'warning' : 'textSecondary'}>
               {learningText}
             </Text>
-          </Text>
+          </Row>
         </Column>
       )}
     </ListRow>
@@ -74,5 +74,6 @@ export function DeckRow({ deckId, deck, counts, onPress }: DeckRowProps): ReactE
 }
 
 const styles = StyleSheet.create({
+  counts: { flexWrap: 'wrap', rowGap: 0 },
   bar: { flexDirection: 'row', height: 6, borderRadius: RADIUS.full, overflow: 'hidden' },
 });

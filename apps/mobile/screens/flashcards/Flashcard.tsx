@@ -43,13 +43,17 @@ export function Flashcard({
 
   const flipAngle = useDerivedValue(() => withTiming(isFlipped ? 180 : 0, CARD_TIMING));
   const depth = useDerivedValue(() => withTiming(position === 'next' ? 1 : 0, CARD_TIMING));
-  const cardStyle = useAnimatedStyle(() => ({
+  const swipeStyle = useAnimatedStyle(() => ({
     transform: [
-      { perspective: 1200 },
       { translateX: translationX.get() },
-      { translateY: depth.get() * SPACING.xl },
+      { translateY: depth.get() * SPACING.sm },
       { scale: 1 - depth.get() * 0.06 },
       { rotateZ: `${translationX.get() * TILT_DEGREES_PER_POINT}deg` },
+    ],
+  }));
+  const flipStyle = useAnimatedStyle(() => ({
+    transform: [
+      { perspective: 1200 },
       // The faces swap at 90°. Subtracting 180° from there keeps the back unmirrored.
       { rotateY: `${flipAngle.get() > 90 ? flipAngle.get() - 180 : flipAngle.get()}deg` },
     ],
@@ -63,33 +67,37 @@ export function Flashcard({
       <Animated.View
         testID="flashcard"
         aria-hidden={!isCurrent}
-        style={[styles.card, colorStyle, !isCurrent && styles.inert, cardStyle]}
+        style={[styles.frame, !isCurrent && styles.inert, swipeStyle]}
       >
-        <GestureDetector gesture={tapGesture}>
-          <View collapsable={false} style={styles.faces}>
-            <Animated.View
-              aria-hidden={isFlipped}
-              style={[StyleSheet.absoluteFill, isFlipped && styles.inert, frontStyle]}
-            >
-              <CardFront question={question} />
-            </Animated.View>
-            <Animated.View
-              aria-hidden={!isFlipped}
-              style={[StyleSheet.absoluteFill, !isFlipped && styles.inert, backStyle]}
-            >
-              <CardBack question={question} />
-            </Animated.View>
-          </View>
-        </GestureDetector>
-        <Button
-          title="Tap to flip"
-          label={isFlipped ? 'Flip to the question' : 'Flip to the answer'}
-          icon={ArrowPathRoundedSquareIcon}
-          variant="link"
-          size="small"
-          isDisabled={!isCurrent}
-          onPress={onFlip}
-        />
+        {/* On iOS a view rotated in 3D cuts through its siblings, so the flip has its own parent. */}
+        <Animated.View style={[styles.card, colorStyle, flipStyle]}>
+          <GestureDetector gesture={tapGesture}>
+            <View collapsable={false} style={styles.faces}>
+              <Animated.View
+                aria-hidden={isFlipped}
+                style={[StyleSheet.absoluteFill, isFlipped && styles.inert, frontStyle]}
+              >
+                <CardFront question={question} />
+              </Animated.View>
+              <Animated.View
+                aria-hidden={!isFlipped}
+                style={[StyleSheet.absoluteFill, !isFlipped && styles.inert, backStyle]}
+              >
+                <CardBack question={question} />
+              </Animated.View>
+            </View>
+          </GestureDetector>
+          <Button
+            title="Tap to flip"
+            label={isFlipped ? 'Flip to the question' : 'Flip to the answer'}
+            icon={ArrowPathRoundedSquareIcon}
+            variant="link"
+            size="small"
+            isDisabled={!isCurrent}
+            onPress={onFlip}
+            style={[styles.flipButton, { borderColor: colors.border }]}
+          />
+        </Animated.View>
         {CARD_BOXES.map((box) => (
           <SwipeStamp key={box} box={box} translationX={translationX} />
         ))}
@@ -99,15 +107,16 @@ export function Flashcard({
 }
 
 const styles = StyleSheet.create({
-  card: {
+  frame: {
     position: 'absolute',
     top: SPACING.xs,
-    bottom: SPACING.xl,
+    bottom: SPACING.gutter,
     left: SPACING.gutter,
     right: SPACING.gutter,
-    borderWidth: 1,
-    borderRadius: RADIUS.lg,
+    transformOrigin: 'bottom',
   },
+  card: { flex: 1, borderWidth: 1, borderRadius: RADIUS.lg },
+  flipButton: { borderTopWidth: 1, borderRadius: 0 },
   faces: { flex: 1 },
   inert: { pointerEvents: 'none' },
 });

@@ -3,18 +3,39 @@ import type { ReactElement } from 'react';
 import ArrowPathIcon from 'react-native-heroicons/solid/ArrowPathIcon';
 import CheckCircleIcon from 'react-native-heroicons/solid/CheckCircleIcon';
 import FireIcon from 'react-native-heroicons/solid/FireIcon';
+import { ContentPicture } from '@/components/ContentPicture';
+import { EnglishToggle } from '@/components/EnglishToggle';
 import { ScoreCard } from '@/components/ScoreCard';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
+import { ListScreen } from '@/components/ui/Screen';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Column } from '@/components/ui/Stack';
 import { StatTiles } from '@/components/ui/StatTiles';
 import { Text } from '@/components/ui/Text';
 import { formatCount, formatNumber } from '@/domain/format';
 import { getCurrentStreakDays } from '@/domain/streak';
+import { getAnswerText } from '@/domain/questionText';
+import { useLibrary } from '@/hooks/useLibrary';
 import { useProgress } from '@/hooks/useProgress';
 import { useToday } from '@/hooks/useToday';
+import { useTranslate } from '@/hooks/useTranslate';
 import { UndoButton } from './UndoButton';
 import type { CardRound } from './useCardRound';
+
+function LearningCard({ questionId }: { questionId: string }): ReactElement {
+  const question = useTranslate()(useLibrary().getQuestion(questionId));
+  return (
+    <Card>
+      {question.imageRef && <ContentPicture imageRef={question.imageRef} />}
+      <Text>{question.stem}</Text>
+      <Text variant="bodyStrong" color="success">
+        {getAnswerText(question)}
+      </Text>
+    </Card>
+  );
+}
 
 interface RoundSummaryViewProps {
   title: string;
@@ -42,11 +63,8 @@ export function RoundSummaryView({ title, round, onRepeat }: RoundSummaryViewPro
       <Button title="Done" variant="link" size="small" onPress={navigation.goBack} />
     </>
   );
-  return (
-    <Screen
-      header={<Header title={title} actions={<UndoButton round={round} />} />}
-      footer={footer}
-    >
+  const listHeader = (
+    <Column>
       <ScoreCard
         score={knowCount}
         total={round.markedCards.length}
@@ -59,7 +77,7 @@ export function RoundSummaryView({ title, round, onRepeat }: RoundSummaryViewPro
         message={
           isAllKnown
             ? 'Come back in a day or two to check they’ve stuck.'
-            : 'Go over the ones you’re learning while they’re fresh.'
+            : 'Go over the rest while they’re fresh.'
         }
       />
       <StatTiles
@@ -79,6 +97,23 @@ export function RoundSummaryView({ title, round, onRepeat }: RoundSummaryViewPro
           { icon: FireIcon, color: 'warningFill', value: String(streakDays), title: 'Day streak' },
         ]}
       />
-    </Screen>
+      {!isAllKnown && <SectionTitle>Still learning</SectionTitle>}
+    </Column>
+  );
+  const actions = (
+    <>
+      <EnglishToggle />
+      <UndoButton round={round} />
+    </>
+  );
+  return (
+    <ListScreen
+      header={<Header title={title} actions={actions} />}
+      footer={footer}
+      data={learningIds}
+      keyExtractor={(id) => id}
+      renderItem={({ item }) => <LearningCard questionId={item} />}
+      ListHeaderComponent={listHeader}
+    />
   );
 }

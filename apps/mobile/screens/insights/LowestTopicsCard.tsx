@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   row: { flexWrap: 'wrap' },
   details: { flexGrow: 100, flexBasis: MIN_DETAILS_WIDTH },
   fullWidth: { flexBasis: '100%' },
-  button: { flexGrow: 1, gap: SPACING.xs },
+  button: { flexGrow: 1, minWidth: 108, gap: SPACING.xs },
 });

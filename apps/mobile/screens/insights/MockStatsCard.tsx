@@ -81,7 +81,7 @@ export function MockStatsCard(): ReactElement {
           <Text variant="smallStrong" color="success">{`Pass mark ${MOCK_PASS_MARK}`}</Text>
         </Row>
         <Text variant="small" color="textSecondary">
-          {scores.length === 1 ? 'Sit another to see a trend' : `Last ${scores.length} mocks`}
+          {scores.length === 1 ? `You scored ${scores[0]}` : `Last ${scores.length} mocks`}
         </Text>
       </Row>
     </Card>

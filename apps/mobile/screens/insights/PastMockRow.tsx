@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { getPassText, PassBadge } from '@/components/PassBadge';
 import { ListRow } from '@/components/ui/ListRow';
-import { formatLongDate } from '@/domain/format';
+import { formatShortDate } from '@/domain/format';
 import type { MockResult } from '@/domain/history';
 import { MOCK_PASS_MARK } from '@/domain/mockExam';
 
@@ -15,8 +15,8 @@ export const PastMockRow = memo(function PastMockRow({
   const isPassed = score >= MOCK_PASS_MARK;
   return (
     <ListRow
-      title={`${score}/${total} · ${title}`}
-      subtitle={formatLongDate(finishedAt)}
+      title={`${score} out of ${total}`}
+      subtitle={`${title} · ${formatShortDate(finishedAt)}`}
       status={getPassText(isPassed)}
       accessory={<PassBadge isPassed={isPassed} />}
       onPress={() => navigation.navigate('MockResult', { sequenceNumber })}

@@ -33,7 +33,7 @@ export function StreakCalendarCard(): ReactElement {
           Study days
         </Text>
         <Badge
-          text={streakDays > 0 ? `${streakDays}-day streak` : 'No streak yet'}
+          text={streakDays > 0 ? `${streakDays}-day streak` : 'No streak'}
           tone={streakDays > 0 ? 'warning' : 'neutral'}
           icon={FireIcon}
         />

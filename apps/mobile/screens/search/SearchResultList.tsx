@@ -4,6 +4,8 @@ import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassI
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { useContentStyle } from '@/components/ui/Screen';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/domain/format';
 import type { SearchResultKind } from '@/domain/searchDocuments';
 import { announceText } from '@/services/feedback';
@@ -51,7 +53,7 @@ export const SearchResultList = memo(function SearchResultList({
 
   const groups = FILTER_TITLES.map(([value, title]) => {
     const items = (results ?? []).filter(({ kind }) => value === 'all' || kind === value);
-    return { value, title: `${title} · ${items.length}`, items };
+    return { value, title, items };
   }).filter(({ items }) => items.length > 0);
   const shownGroup = groups.find(({ value }) => value === selectedFilter) ?? groups[0];
 
@@ -82,12 +84,17 @@ export const SearchResultList = memo(function SearchResultList({
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         shownGroup && (
-          <ChipGroup
-            label="Show"
-            choices={groups}
-            selectedValue={shownGroup.value}
-            onSelect={setSelectedFilter}
-          />
+          <Column gap="xs">
+            <ChipGroup
+              label="Show"
+              choices={groups}
+              selectedValue={shownGroup.value}
+              onSelect={setSelectedFilter}
+            />
+            <Text variant="caption" color="textSecondary">
+              {formatCount(shownGroup.items.length, 'result')}
+            </Text>
+          </Column>
         )
       }
       // The View stops the placeholder from growing, which would centre it behind the keyboard.

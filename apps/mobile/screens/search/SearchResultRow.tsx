@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import BookOpenIcon from 'react-native-heroicons/outline/BookOpenIcon';
-import ExclamationTriangleIcon from 'react-native-heroicons/outline/ExclamationTriangleIcon';
 import QuestionMarkCircleIcon from 'react-native-heroicons/outline/QuestionMarkCircleIcon';
 import { Artwork } from '@/components/Artwork';
 import { ListRow } from '@/components/ui/ListRow';
@@ -67,11 +66,9 @@ function SignRow({ id }: SearchResult): ReactElement | null {
   return (
     <>
       <ListRow
-        icon={ExclamationTriangleIcon}
-        tone="warning"
         title={translate(sign).meaning}
         subtitle={`Sign · ${SIGN_CATEGORIES[sign.category].title}`}
-        accessory={<Artwork imageId={id} style={styles.sign} />}
+        picture={<Artwork imageId={id} style={styles.sign} />}
         onPress={() => {
           Keyboard.dismiss();
           setIsSheetOpen(true);

@@ -2,7 +2,7 @@ import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
 import CheckBadgeIcon from 'react-native-heroicons/outline/CheckBadgeIcon';
 import ComputerDesktopIcon from 'react-native-heroicons/outline/ComputerDesktopIcon';
 import IdentificationIcon from 'react-native-heroicons/outline/IdentificationIcon';
-import SpeakerWaveIcon from 'react-native-heroicons/outline/SpeakerWaveIcon';
+import ChatBubbleLeftRightIcon from 'react-native-heroicons/outline/ChatBubbleLeftRightIcon';
 import type { IconComponent } from '@/components/ui/Icon';
 
 export interface TestDaySection {
@@ -19,7 +19,7 @@ export const TEST_DAY_SECTIONS: TestDaySection[] = [
     points: [
       {
         title: 'Bring your ID',
-        text: 'Check which photo ID CITB accepts when you book. Don’t leave it until the night before.',
+        text: 'Check which documents CITB accepts when you book. Don’t leave it until the night before.',
       },
       { title: 'Bring your booking', text: 'Take the email or letter that confirms it.' },
       { title: 'Be early', text: 'Get there at least 15 minutes before your test starts.' },
@@ -41,7 +41,7 @@ export const TEST_DAY_SECTIONS: TestDaySection[] = [
   },
   {
     title: 'Help with reading or English',
-    icon: SpeakerWaveIcon,
+    icon: ChatBubbleLeftRightIcon,
     points: [
       {
         title: 'A voice-over',

@@ -73,7 +73,7 @@ test('the calendar goes back to the previous month', async () => {
 test('a past mock reopens its result', async () => {
   await openWithMockScores([30, 45]);
 
-  await press('30/50 · Mock exam 1, 10 January 2027, Fail');
+  await press('30 out of 50, Mock exam 1 · Sun 10 Jan, Fail');
 
   expect(screen.getByRole('img', { name: '30 out of 50' })).toBeOnTheScreen();
 });

@@ -58,7 +58,7 @@ test('opens a sign', async () => {
 test('filters the results by kind', async () => {
   await searchFor('harness');
 
-  await press(/^Signs · /, 'radio');
+  await press('Signs', 'radio');
 
   expect(screen.queryByText(/^Question · /)).toBeNull();
 });
