@@ -4,7 +4,7 @@ import type { ScoreEstimate } from '@/domain/readiness';
 import { ProgressRing } from './ui/ProgressRing';
 import { Text } from './ui/Text';
 
-const RING_SIZE = 88;
+const RING_SIZE = 84;
 
 /** The likely score, for use on a `HeroCard`. The ring is empty while `estimate` is null. */
 export function ReadinessRing({ estimate }: { estimate: ScoreEstimate | null }): ReactElement {

@@ -10,7 +10,7 @@ export const VERDICT_TITLES: Record<ScoreEstimate['verdict'], string> = {
   notReady: 'Not ready yet',
   borderline: 'Nearly ready',
   unproven: 'Too early to say',
-  ready: 'Ready',
+  ready: 'You’re ready',
 };
 
 /** Says what the user must still do to get an estimate. */

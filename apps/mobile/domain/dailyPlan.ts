@@ -1,4 +1,6 @@
+import type { QuestionSummary } from '@hardhat-ready/content';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import type { PlanRequest } from './planSelection';
 import type { QuestionStats } from './questionStats';
 import { addLocalDays, countDaysBetween, getLocalDate, type LocalDate } from './time';
 
@@ -27,9 +29,8 @@ export interface StudyDay {
 }
 
 export interface DailyGoal {
-  questionCount: number;
-  /** Distinct questions answered today, in any practice or mock. */
-  answeredCount: number;
+  /** The questions answered today, in any practice or mock. */
+  answeredIds: Set<string>;
   remainingCount: number;
 }
 
@@ -42,15 +43,12 @@ function getStudyPace({ today, testDate }: StudyDay): StudyPace {
 export function getDailyGoal(day: StudyDay, stats: QuestionStats): DailyGoal {
   const startsAt = fromZonedTime(day.today, day.timeZone).getTime();
   const endsAt = fromZonedTime(addLocalDays(day.today, 1), day.timeZone).getTime();
-  const { questionCount } = getStudyPace(day);
-  const answeredCount = Object.values(stats).filter(
-    ({ lastAnsweredAt }) => lastAnsweredAt >= startsAt && lastAnsweredAt < endsAt,
-  ).length;
-  return {
-    questionCount,
-    answeredCount,
-    remainingCount: Math.max(0, questionCount - answeredCount),
-  };
+  const answeredIds = new Set<string>();
+  for (const [questionId, { lastAnsweredAt }] of Object.entries(stats)) {
+    if (lastAnsweredAt >= startsAt && lastAnsweredAt < endsAt) answeredIds.add(questionId);
+  }
+  const remainingCount = Math.max(0, getStudyPace(day).questionCount - answeredIds.size);
+  return { answeredIds, remainingCount };
 }
 
 export function isMockDue(day: StudyDay, lastMockAt: number | null): boolean {
@@ -58,4 +56,19 @@ export function isMockDue(day: StudyDay, lastMockAt: number | null): boolean {
   if (mockIntervalDays === null) return false;
   if (lastMockAt === null) return true;
   return countDaysBetween(getLocalDate(lastMockAt, day.timeZone), day.today) >= mockIntervalDays;
+}
+
+/**
+ * Returns the size of the next set and the questions it may use. Until the goal is met, these
+ * exclude today's questions, because answering one again would not count towards it.
+ */
+export function getPlanScope(
+  { answeredIds, remainingCount }: DailyGoal,
+  unlockedQuestions: readonly QuestionSummary[],
+): Pick<PlanRequest, 'questionCount' | 'unlockedQuestions'> {
+  if (remainingCount === 0) return { questionCount: EXTRA_QUESTION_COUNT, unlockedQuestions };
+  return {
+    questionCount: remainingCount,
+    unlockedQuestions: unlockedQuestions.filter(({ id }) => !answeredIds.has(id)),
+  };
 }

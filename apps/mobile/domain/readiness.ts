@@ -9,6 +9,7 @@ export const MIN_EVIDENCE_TOPIC_COUNT = 3;
 export const COVERED_TOPIC_QUESTION_COUNT = 5;
 const READY_PASS_PROBABILITY = 0.8;
 const LARGEST_RISK_COUNT = 3;
+const MIN_REPORTED_LOST_MARKS = 0.2;
 /** The z-score of a central 80% interval. */
 const RANGE_Z_SCORE = 1.28;
 /** The assumed standard deviation of a user's topic error rates, relative to their mean. */
@@ -131,5 +132,6 @@ export function getLargestRisks({ estimate, topicRisks }: Readiness): TopicRisk[
   if (!estimate || estimate.verdict === 'ready') return [];
   return topicRisks
     .filter((topic) => topic.seenCount >= COVERED_TOPIC_QUESTION_COUNT)
+    .filter((topic) => topic.lostMarks >= MIN_REPORTED_LOST_MARKS)
     .slice(0, LARGEST_RISK_COUNT);
 }

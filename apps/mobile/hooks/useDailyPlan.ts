@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useServices, useStores } from '@/contexts/AppContext';
 import { countAnswered } from '@/domain/attempt';
-import { EXTRA_QUESTION_COUNT, getDailyGoal, PLAN_TITLE, type DailyGoal } from '@/domain/dailyPlan';
+import { getDailyGoal, getPlanScope, PLAN_TITLE, type DailyGoal } from '@/domain/dailyPlan';
 import { selectPlanQuestions } from '@/domain/planSelection';
 import { useIsPremium } from './useIsPremium';
 import { useLibrary } from './useLibrary';
@@ -36,10 +36,9 @@ export function useDailyPlan(): DailyPlan {
 
   function startPlan(): void {
     const questionIds = selectPlanQuestions({
+      ...getPlanScope(goal, library.getUnlockedQuestions(isPremium)),
       questions: library.questionSummaries,
-      unlockedQuestions: library.getUnlockedQuestions(isPremium),
       stats: questionStats,
-      questionCount: goal.remainingCount > 0 ? goal.remainingCount : EXTRA_QUESTION_COUNT,
       now: clock.now(),
       random: random.getNumber,
     });

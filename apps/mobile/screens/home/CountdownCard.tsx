@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
 import { ReadinessRing } from '@/components/ReadinessRing';
 import { TestDateSheet } from '@/components/TestDateSheet';
@@ -18,9 +18,7 @@ import { useToday } from '@/hooks/useToday';
 import { DueMockRow } from './DueMockRow';
 import { PlanButton } from './PlanButton';
 import { ReadinessSummary } from './ReadinessSummary';
-
-/** On a narrower window the ring sits beside the summary only, under the heading. */
-const MIN_WIDE_LAYOUT_WIDTH = 375;
+import { useIsNarrowHero } from './useIsNarrowHero';
 
 function getCountdownText(
   testDate: LocalDate | null,
@@ -59,17 +57,17 @@ function CountdownHeading(): ReactElement {
 export function CountdownCard(): ReactElement {
   const readiness = useReadiness();
   const isCompact = useIsCompact();
-  const isWide = useWindowDimensions().width >= MIN_WIDE_LAYOUT_WIDTH && !isCompact;
+  const isNarrow = useIsNarrowHero();
   return (
     <HeroCard>
       <Column gap="xs">
-        {!isWide && <CountdownHeading />}
-        <Row gap="sm" style={isCompact && styles.stacked}>
-          <Column gap="xs" isFlexible={!isCompact}>
-            {isWide && <CountdownHeading />}
+        {isNarrow && <CountdownHeading />}
+        <Row gap="sm">
+          <Column gap="xs" isFlexible>
+            {!isNarrow && <CountdownHeading />}
             <ReadinessSummary readiness={readiness} />
           </Column>
-          {(readiness.estimate || !isCompact) && <ReadinessRing estimate={readiness.estimate} />}
+          {!isCompact && <ReadinessRing estimate={readiness.estimate} />}
         </Row>
       </Column>
       <Column gap="sm">
@@ -81,7 +79,6 @@ export function CountdownCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stacked: { flexDirection: 'column-reverse', alignItems: 'stretch' },
   date: {
     flexDirection: 'row',
     alignItems: 'center',

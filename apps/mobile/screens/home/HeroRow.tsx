@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
-import { useIsCompact } from '@/hooks/useIsCompact';
+import { useIsNarrowHero } from './useIsNarrowHero';
 
 interface HeroRowProps {
   icon: IconComponent;
@@ -19,14 +19,14 @@ interface HeroRowProps {
 /** A secondary action on the hero card. */
 export function HeroRow({ icon, title, subtitle, onPress }: HeroRowProps): ReactElement {
   const { colors } = useTheme();
-  const isCompact = useIsCompact();
+  const isNarrow = useIsNarrowHero();
   return (
     <Touchable
       label={`${title}, ${subtitle}`}
       onPress={onPress}
       style={[styles.row, { backgroundColor: colors.heroTrack }]}
     >
-      {!isCompact && <Icon icon={icon} size={28} color="accent" />}
+      {!isNarrow && <Icon icon={icon} size={28} color="accent" />}
       <Column gap="none" isFlexible>
         <Text variant="bodyStrong" color="onHero">
           {title}

@@ -6,25 +6,27 @@ import { EXTRA_QUESTION_COUNT, PLAN_TITLE } from '@/domain/dailyPlan';
 import { formatCount } from '@/domain/format';
 import { useDailyPlan } from '@/hooks/useDailyPlan';
 import { HeroRow } from './HeroRow';
+import { useIsNarrowHero } from './useIsNarrowHero';
 
 export function PlanButton(): ReactElement {
   const { goal, openPlan } = useDailyPlan();
-  const { answeredCount, remainingCount } = goal;
+  const isNarrow = useIsNarrowHero();
+  const { answeredIds, remainingCount } = goal;
   if (remainingCount === 0) {
     return (
       <HeroRow
         icon={CheckCircleIcon}
         title={`${PLAN_TITLE} is done`}
-        subtitle={`${answeredCount} answered · Do ${EXTRA_QUESTION_COUNT} more`}
+        subtitle={`${answeredIds.size} answered · Do ${EXTRA_QUESTION_COUNT} more`}
         onPress={openPlan}
       />
     );
   }
   const countText =
-    answeredCount > 0 ? `${remainingCount} left` : formatCount(remainingCount, 'question');
+    answeredIds.size > 0 ? `${remainingCount} left` : formatCount(remainingCount, 'question');
   return (
     <Button
-      title={`${PLAN_TITLE} · ${countText}`}
+      title={[PLAN_TITLE, countText].join(isNarrow ? '\n' : ' · ')}
       variant="accent"
       icon={PlayIcon}
       onPress={openPlan}

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { ReadinessRing } from '@/components/ReadinessRing';
 import {
   getEvidenceText,
@@ -10,7 +9,7 @@ import {
 import { Card, HeroCard } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { formatNumber } from '@/domain/format';
+import { formatCount, formatNumber } from '@/domain/format';
 import { MOCK_PASS_MARK } from '@/domain/mockExam';
 import { getLargestRisks, type Readiness, type ScoreEstimate } from '@/domain/readiness';
 import { useIsCompact } from '@/hooks/useIsCompact';
@@ -22,8 +21,8 @@ import { LostMarksRow } from './LostMarksRow';
 function getOutlookText(readiness: Readiness, estimate: ScoreEstimate, isPremium: boolean): string {
   const uncoveredCount = readiness.topicRisks.length - readiness.coveredTopicCount;
   if (uncoveredCount === 0) return getPassChanceText(estimate);
-  const nextStep = isPremium ? 'Today’s plan will cover the rest.' : 'Premium opens every topic.';
-  return `This is a rough guide, because the test covers topics you have barely tried. ${nextStep}`;
+  const nextStep = isPremium ? 'Your daily plan will fill the gaps.' : 'Premium opens them all.';
+  return `A rough guide: the test also covers ${formatCount(uncoveredCount, 'topic')} you have barely tried. ${nextStep}`;
 }
 
 export function ReadinessCard(): ReactElement {
@@ -36,8 +35,8 @@ export function ReadinessCard(): ReactElement {
   return (
     <>
       <HeroCard>
-        <Row style={isCompact && styles.stacked}>
-          <Column gap="xs" isFlexible={!isCompact}>
+        <Row>
+          <Column gap="xs" isFlexible>
             <Text variant="captionStrong" color="accent">
               Will I pass?
             </Text>
@@ -46,11 +45,11 @@ export function ReadinessCard(): ReactElement {
             </Text>
             <Text variant="caption" color="onHeroSecondary">
               {estimate
-                ? `Likely score: ${getRangeText(estimate)}.\nYou need ${MOCK_PASS_MARK} to pass.`
+                ? `Likely ${getRangeText(estimate)}.\nYou need ${MOCK_PASS_MARK} to pass.`
                 : getEvidenceText(readiness)}
             </Text>
           </Column>
-          {(estimate || !isCompact) && <ReadinessRing estimate={estimate} />}
+          {!isCompact && <ReadinessRing estimate={estimate} />}
         </Row>
         {estimate && (
           <Column gap="xs">
@@ -76,7 +75,3 @@ export function ReadinessCard(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  stacked: { flexDirection: 'column', alignItems: 'stretch' },
-});

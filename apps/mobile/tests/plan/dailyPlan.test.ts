@@ -1,4 +1,4 @@
-import { getDailyGoal, isMockDue } from '@/domain/dailyPlan';
+import { getDailyGoal, getPlanScope, isMockDue } from '@/domain/dailyPlan';
 import { addAnswers, BANK, getDaysAgo, NOW } from './statsFactory';
 
 function createDay(testDate, timeZone = 'Europe/London') {
@@ -27,6 +27,15 @@ test('ignores answers from before local midnight', () => {
   const stats = addAnswers({}, BANK.slice(0, 8), Date.UTC(2027, 0, 10, 4, 59));
 
   expect(getDailyGoal(createDay(null, 'America/New_York'), stats).remainingCount).toBe(20);
+});
+
+test('the rest of the goal excludes questions answered earlier today', () => {
+  const goal = getDailyGoal(
+    createDay(null),
+    addAnswers({}, [BANK[0]], NOW, () => false),
+  );
+
+  expect(getPlanScope(goal, BANK.slice(0, 2)).unlockedQuestions).toEqual([BANK[1]]);
 });
 
 test('a mock is due when none was taken', () => {
