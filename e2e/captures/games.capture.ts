@@ -78,6 +78,7 @@ test('every Hazard Spot scene at 320 pt', async ({ page }) => {
 
 test('Sort the PPE', async ({ page }) => {
   await openGame(page, 'Sort the PPE');
+  await capture(page, 'game-how-to-artwork');
   await tap(page, 'Start');
   for (const isCorrect of [true, false]) await dragFirstKitItem(page, isCorrect);
   await page.getByRole('radio').first().click();

@@ -12,6 +12,9 @@ import {
   tapScene,
 } from '../support/games';
 
+// Layout animations run only with motion on, and the games rely on them more than other screens.
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
 async function startGame(page, title) {
   await openApp(page);
   await openGames(page);

@@ -85,9 +85,9 @@ export async function getShownRule(page) {
 
 export async function answerQuickFire(page, isCorrect = true) {
   const text = await getHeadingText(page);
-  const labels = await getLabels(page.getByRole('radio'));
+  const labels = await getLabels(page.getByRole('button'));
   const { options, correctIndex } = questions.find(
     (question) => question.stem === text && labels.includes(question.options[0]),
   );
-  await tap(page, options[(correctIndex + (isCorrect ? 0 : 1)) % options.length], 'radio');
+  await tap(page, options[(correctIndex + (isCorrect ? 0 : 1)) % options.length]);
 }

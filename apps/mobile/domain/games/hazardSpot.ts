@@ -13,6 +13,8 @@ const SCENES_PER_ROUND = 2;
 const ADVICE_OPTION_COUNT = 3;
 /** A tap this close to an earlier wrong tap is a repeat of it, in viewBox units. */
 const REPEAT_TAP_DISTANCE = 16;
+/** A tap this far outside a hazard's circle still counts, in viewBox units. */
+const TAP_TOLERANCE = 8;
 
 export const HAZARD_POINTS = 45;
 export const WRONG_TAP_PENALTY = 25;
@@ -115,13 +117,18 @@ function getDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
+/** Negative inside the hazard's circle. */
+function getEdgeDistance(hazard: Hazard, point: Point): number {
+  return getDistance(hazard, point) - hazard.radius;
+}
+
 /** A tap on a ringed hazard shows its explanation again and costs nothing. */
 export function tapScene(round: HazardSpotRound, point: Point): HazardSpotRound {
   const search = getCurrentSearch(round);
   const hiddenHazards = getHiddenHazards(search);
   const [hazard] = search.hazards
-    .filter((candidate) => getDistance(candidate, point) <= candidate.radius)
-    .sort((first, second) => getDistance(first, point) - getDistance(second, point));
+    .filter((candidate) => getEdgeDistance(candidate, point) <= TAP_TOLERANCE)
+    .sort((first, second) => getEdgeDistance(first, point) - getEdgeDistance(second, point));
   if (hazard && hiddenHazards.includes(hazard)) return addFind(round, hazard);
   if (hazard) return updateSearch(round, { explainedHazard: hazard });
   const isRepeat = search.wrongTaps.some((tap) => getDistance(tap, point) < REPEAT_TAP_DISTANCE);

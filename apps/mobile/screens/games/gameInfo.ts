@@ -16,6 +16,7 @@ export interface GameInfo {
   title: string;
   tagline: string;
   icon: IconComponent;
+  previewImageIds?: [string, string, string];
   steps: string[];
   option?: { name: keyof RoundOptions; title: string; subtitle: string };
 }
@@ -25,6 +26,7 @@ export const GAME_INFO: Record<GameId, GameInfo> = {
     title: 'Sign Match',
     tagline: 'Pair signs with what they mean',
     icon: createGlyphIcon('alert'),
+    previewImageIds: ['sign-p002', 'sign-w012', 'sign-m014'],
     steps: [
       'Tap a sign, then its meaning. Clear three boards.',
       'Each pair in a row raises your combo, up to ×4.',
@@ -33,7 +35,7 @@ export const GAME_INFO: Record<GameId, GameInfo> = {
   },
   trueFalseSprint: {
     title: 'True/False Sprint',
-    tagline: 'As many as you can in 60 seconds',
+    tagline: 'As many as you can in 60\u00A0seconds',
     icon: createGlyphIcon('timer-outline'),
     steps: [
       'Swipe right for true and left for false, or use the buttons.',
@@ -50,6 +52,7 @@ export const GAME_INFO: Record<GameId, GameInfo> = {
     title: 'Hazard Spot',
     tagline: 'Find the dangers in a site scene',
     icon: createGlyphIcon('target'),
+    previewImageIds: ['scene-trench', 'scene-scaffold', 'scene-lifting'],
     steps: [
       'Look over two site scenes and tap anything unsafe.',
       `Each hazard you find scores ${HAZARD_POINTS} points.`,
@@ -65,6 +68,7 @@ export const GAME_INFO: Record<GameId, GameInfo> = {
     title: 'Sort the PPE',
     tagline: 'Pick the right kit for each job',
     icon: createGlyphIcon('hard-hat'),
+    previewImageIds: ['ppe-hi-vis', 'ppe-hard-hat', 'ppe-safety-boots'],
     steps: [
       'Read the job. There are three in a round.',
       'Drag each item into a box, or tap the item and then the box.',

@@ -85,6 +85,15 @@ describe('round lifecycle', () => {
     expectScore(0);
   });
 
+  test('ignores a tap on Play again just as the timer ends the round', async () => {
+    await startSprint(0);
+    await advanceTime(MINUTE_MS);
+
+    await press('Play again');
+
+    expect(screen.getByRole('heading', { name: '0 points' })).toBeOnTheScreen();
+  });
+
   test('resumes with the same time left after 10 minutes in the background', async () => {
     const app = await startSprint(0);
     await advanceTime(10_000);

@@ -212,6 +212,16 @@ describe('Hazard Spot', () => {
     expect(hazardSpot.tapScene(round, round.searches[0].hazards[0]).tally.score).toBe(45);
   });
 
+  test('counts a tap 6 units outside a hazard', () => {
+    const scene = { id: 'scene' };
+    const hazard = { id: 'hazard', sceneId: 'scene', x: 100, y: 100, radius: 30 };
+    const round = hazardSpot.createHazardSpotRound(
+      { scenes: [scene], hazards: [hazard] },
+      createSetup(),
+    );
+    expect(hazardSpot.tapScene(round, { x: 136, y: 100 }).tally.score).toBe(45);
+  });
+
   test('takes 25 points once for a wrong spot tapped twice', () => {
     const round = [SKY_POINTS[0], SKY_POINTS[0]].reduce(
       hazardSpot.tapScene,

@@ -53,7 +53,7 @@ export function HazardSpotBoard({ round, updateRound }: BoardProps<HazardSpotRou
   const strip = (
     <StatusStrip
       gameId="hazardSpot"
-      text={`${translate(scene).title} · ${foundHazards.length} of ${hazards.length}`}
+      text={`${translate(scene).title} · ${foundHazards.length}/${hazards.length}`}
     >
       <LifeRow
         lifeCount={MAX_MISTAKES_PER_SCENE - mistakeCount}

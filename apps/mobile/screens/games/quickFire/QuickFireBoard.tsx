@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -14,6 +14,7 @@ import {
 } from '@/domain/games/quickFire';
 import { getItemAt } from '@/domain/games/round';
 import { useTranslate } from '@/hooks/useTranslate';
+import { announceText } from '@/services/feedback';
 import { Feedback } from '../round/Feedback';
 import type { BoardProps } from '../round/gameDefinition';
 import { LifeRow, StatusStrip } from '../round/StatusStrip';
@@ -25,10 +26,16 @@ export function QuickFireBoard({ round, updateRound }: BoardProps<QuickFireRound
   const translate = useTranslate();
   const { questions, questionIndex, remainingMs, mistake, shuffleSeed } = round;
   const question = getItemAt(questions, questionIndex);
+  const { stem, options, correctIndex, explanation } = translate(question);
   const chooseOption = useCallback(
     (optionIndex: number) => updateRound((current) => answerQuestion(current, optionIndex)),
     [updateRound],
   );
+
+  const announcement = round.tally.comboLength > 0 ? `Right. ${stem}` : stem;
+  useEffect(() => {
+    if (!mistake) announceText(announcement);
+  }, [announcement, mistake]);
 
   const strip = (
     <StatusStrip gameId="quickFire" text={`Question ${questionIndex + 1} of ${questions.length}`}>
@@ -39,8 +46,8 @@ export function QuickFireBoard({ round, updateRound }: BoardProps<QuickFireRound
     <>
       <Feedback
         tone="error"
-        title={mistake.chosenIndex === null ? 'Out of time: a life lost' : 'Not quite: a life lost'}
-        text={translate(question).explanation}
+        title={`${mistake.chosenIndex === null ? 'Out of time' : 'Not quite'}. Answer: ${options[correctIndex]}`}
+        text={explanation}
       />
       <Button
         title={hasNextQuestion(round) ? 'Next question' : 'See results'}

@@ -1,20 +1,19 @@
 import type { Question } from '@hardhat-ready/content';
-import { memo, useEffect, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import BoltIcon from 'react-native-heroicons/solid/BoltIcon';
 import Animated, { FadeInRight } from 'react-native-reanimated';
-import { AnswerOption, type OptionState } from '@/components/question/AnswerOption';
-import { OPTION_LETTERS } from '@/components/question/QuestionCard';
 import { Badge } from '@/components/ui/Badge';
-import { Column } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { MOTION_DURATION_MS, RADIUS, SPACING } from '@/constants/theme';
 import { getOptionOrder } from '@/domain/attempt';
 import type { QuickFireRound } from '@/domain/games/quickFire';
 import { getItemAt } from '@/domain/games/round';
 import { useTranslate } from '@/hooks/useTranslate';
-import { announceText } from '@/services/feedback';
 import { GameBanner } from '../GameBanner';
+import { useIsTallWindow } from '../round/useIsTallWindow';
+import { AnswerTile, type AnswerVerdict } from './AnswerTile';
 
 interface QuickFireQuestionProps extends Pick<QuickFireRound, 'shuffleSeed' | 'mistake'> {
   question: Question;
@@ -31,39 +30,44 @@ export const QuickFireQuestion = memo(function QuickFireQuestion({
   onChoose,
 }: QuickFireQuestionProps): ReactElement {
   const { stem, options, correctIndex } = useTranslate()(question);
-  useEffect(() => announceText(stem), [stem]);
+  const isTallWindow = useIsTallWindow();
 
-  function getOptionState(optionIndex: number): OptionState {
+  function getVerdict(optionIndex: number): AnswerVerdict {
     if (mistake && optionIndex === correctIndex) return 'correct';
-    return optionIndex === mistake?.chosenIndex ? 'wrong' : 'idle';
+    return optionIndex === mistake?.chosenIndex ? 'wrong' : null;
   }
 
   return (
     <Animated.View entering={FadeInRight.duration(MOTION_DURATION_MS)} style={styles.question}>
       <GameBanner gameId="quickFire" style={styles.banner}>
         <Badge tone="accent" icon={BoltIcon} text={`${points} points`} />
-        <Text role="heading" variant="question" color="onHero" isCentered>
+        <Text
+          role="heading"
+          variant={isTallWindow ? 'question' : 'bodyStrong'}
+          color="onHero"
+          maxFontSizeMultiplier={1.5}
+          isCentered
+        >
           {stem}
         </Text>
       </GameBanner>
-      <Column role="radiogroup" aria-label="Answers" gap="sm">
-        {getOptionOrder(shuffleSeed, question).map((optionIndex, displayIndex) => (
-          <AnswerOption
+      <Row role="group" aria-label="Answers" gap="sm" style={styles.options}>
+        {getOptionOrder(shuffleSeed, question).map((optionIndex) => (
+          <AnswerTile
             key={optionIndex}
-            letter={OPTION_LETTERS.charAt(displayIndex)}
             text={getItemAt(options, optionIndex)}
-            state={getOptionState(optionIndex)}
-            isChosen={optionIndex === mistake?.chosenIndex}
+            verdict={getVerdict(optionIndex)}
             isDisabled={mistake !== null}
             onPress={() => onChoose(optionIndex)}
           />
         ))}
-      </Column>
+      </Row>
     </Animated.View>
   );
 });
 
 const styles = StyleSheet.create({
   question: { flexGrow: 1, gap: SPACING.md },
+  options: { flexWrap: 'wrap', alignItems: 'stretch' },
   banner: { flexGrow: 1, padding: SPACING.md, borderRadius: RADIUS.lg },
 });

@@ -13,6 +13,7 @@ import { announceText } from '@/services/feedback';
 const ICONS = { primary: LightBulbIcon, success: CheckCircleIcon, error: XCircleIcon };
 /** Longer feedback scrolls, so that the board stays in view. */
 const MAX_WINDOW_FRACTION = 0.26;
+const MAX_FONT_SCALE = 1.5;
 
 export interface FeedbackProps {
   tone: keyof typeof ICONS;
@@ -35,11 +36,15 @@ export function Feedback({ tone, title, text, ruleCitation }: FeedbackProps): Re
     >
       <Row gap="sm">
         <Icon icon={ICONS[tone]} size={22} color={tone} />
-        <Text variant="bodyStrong" color={tone} maxFontSizeMultiplier={1.5}>
+        <Text variant="bodyStrong" color={tone} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {title}
         </Text>
       </Row>
-      {text && <Text variant="caption">{text}</Text>}
+      {text && (
+        <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {text}
+        </Text>
+      )}
       {ruleCitation && <RuleCitation citation={ruleCitation} />}
     </ScrollView>
   );

@@ -6,7 +6,6 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
-import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
@@ -17,7 +16,9 @@ import type { RoundOptions } from '@/domain/games/round';
 import { useProgress } from '@/hooks/useProgress';
 import { GameBanner } from '../GameBanner';
 import { GAME_INFO } from '../gameInfo';
+import { GamePreview } from './GamePreview';
 import { StepList } from './StepList';
+import { useIsTallWindow } from './useIsTallWindow';
 
 interface HowToViewProps {
   gameId: GameId;
@@ -32,7 +33,8 @@ export function HowToView({
   onChangeOptions,
   onStart,
 }: HowToViewProps): ReactElement {
-  const { title, tagline, icon, option } = GAME_INFO[gameId];
+  const { title, tagline, option } = GAME_INFO[gameId];
+  const isTallWindow = useIsTallWindow();
   const bestScore = useProgress().bestGameScores[gameId];
   return (
     <Screen
@@ -40,8 +42,8 @@ export function HowToView({
       footer={<Button title="Start" icon={PlayIcon} onPress={onStart} />}
     >
       <GameBanner gameId={gameId} style={styles.banner}>
-        <Icon icon={icon} size={64} color="onHero" />
-        <Text variant="question" color="onHero" isCentered>
+        {isTallWindow && <GamePreview gameId={gameId} />}
+        <Text variant={isTallWindow ? 'question' : 'bodyStrong'} color="onHero" isCentered>
           {tagline}
         </Text>
         {bestScore !== undefined && (
@@ -64,6 +66,6 @@ export function HowToView({
 }
 
 const styles = StyleSheet.create({
-  banner: { flexGrow: 1, borderRadius: RADIUS.lg },
+  banner: { flexGrow: 1, padding: SPACING.md, borderRadius: RADIUS.lg },
   option: { paddingVertical: SPACING.sm },
 });

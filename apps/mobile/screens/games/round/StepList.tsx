@@ -7,8 +7,10 @@ import { GAME_COLORS } from '@/constants/gameColors';
 import { FIXED_AREA_FONT_SCALE, RADIUS } from '@/constants/theme';
 import type { GameId } from '@/domain/gameRun';
 import { GAME_INFO } from '../gameInfo';
+import { useIsTallWindow } from './useIsTallWindow';
 
 export function StepList({ gameId }: { gameId: GameId }): ReactElement {
+  const textVariant = useIsTallWindow() ? 'body' : 'caption';
   return (
     <Card>
       <Text role="heading" variant="heading">
@@ -25,7 +27,7 @@ export function StepList({ gameId }: { gameId: GameId }): ReactElement {
               {index + 1}
             </Text>
           </View>
-          <Text>{step}</Text>
+          <Text variant={textVariant}>{step}</Text>
         </Row>
       ))}
     </Card>

@@ -19,6 +19,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { StatTiles, type Stat } from '@/components/ui/StatTiles';
 import { Text } from '@/components/ui/Text';
 import { MOTION_DURATION_MS, RADIUS } from '@/constants/theme';
+import { useServices } from '@/contexts/AppContext';
 import { formatCount, formatNumber } from '@/domain/format';
 import { countAnswers, countStars, MAX_STAR_COUNT, type Tally } from '@/domain/games/round';
 import { announceText } from '@/services/feedback';
@@ -31,6 +32,8 @@ import { MissCard } from './MissCard';
 /** Indexed by star count. */
 const VERDICTS = ['Keep at it', 'Good start', 'Nice work', 'Top job'];
 const STAR_DELAY_MS = 150;
+/** A tap meant for an answer button can land on the footer just as the timer ends the round. */
+const FOOTER_DELAY_MS = 600;
 
 function StarRow({ starCount }: { starCount: number }): ReactElement {
   return (
@@ -61,7 +64,8 @@ export function SummaryView({
   onPlayAgain,
 }: SummaryViewProps): ReactElement {
   const navigation = useNavigation();
-  const { gameId, score, xpEarned } = result.gameRun;
+  const { clock } = useServices();
+  const { gameId, score, xpEarned, playedAt } = result.gameRun;
   const previousBestScore = result.previousBestScore ?? 0;
   const isNewBest = score > previousBestScore;
   const starCount = countStars(score);
@@ -77,6 +81,10 @@ export function SummaryView({
     () => announceText(`Round over. ${scoreLabel}, ${xpEarned} XP.`),
     [scoreLabel, xpEarned],
   );
+
+  function runFooterAction(action: () => void): void {
+    if (Math.abs(clock.now() - playedAt) >= FOOTER_DELAY_MS) action();
+  }
 
   const overview = (
     <Column>
@@ -102,10 +110,19 @@ export function SummaryView({
       <Notice text="Time ran out before you answered. You can turn the timer off before you start." />
     );
   const footer = (
-    <>
-      <Button title="Play again" onPress={onPlayAgain} />
-      <Button title="All games" variant="link" size="small" onPress={navigation.goBack} />
-    </>
+    <Row gap="sm">
+      <Button
+        title="All games"
+        variant="secondary"
+        onPress={() => runFooterAction(navigation.goBack)}
+        style={styles.button}
+      />
+      <Button
+        title="Play again"
+        onPress={() => runFooterAction(onPlayAgain)}
+        style={styles.button}
+      />
+    </Row>
   );
   return (
     <ListScreen
@@ -121,4 +138,5 @@ export function SummaryView({
 
 const styles = StyleSheet.create({
   banner: { borderRadius: RADIUS.lg },
+  button: { flex: 1 },
 });

@@ -1,12 +1,10 @@
 import type { FillInRule } from '@hardhat-ready/content';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { TopicBadge } from '@/components/TopicBadge';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { GAME_COLORS } from '@/constants/gameColors';
-import { SPACING } from '@/constants/theme';
+import { RADIUS, SPACING } from '@/constants/theme';
 import {
   fillRuleText,
   findNextBlank,
@@ -15,6 +13,8 @@ import {
   type FillInRound,
   type RuleToken,
 } from '@/domain/games/ruleFillIn';
+import { TopicEmblem } from '../round/TopicEmblem';
+import { useIsTallWindow } from '../round/useIsTallWindow';
 import { RuleBlank } from './RuleBlank';
 
 interface RuleSentenceProps {
@@ -26,6 +26,7 @@ interface RuleSentenceProps {
 
 /** Words are separate views, so screen readers get the whole sentence from the heading. */
 export function RuleSentence({ rule, round, onClearBlank }: RuleSentenceProps): ReactElement {
+  const wordVariant = useIsTallWindow() ? 'question' : 'heading';
   const tileTexts = getTileTexts(rule);
   const blankTexts = round.blankTiles.map((tile) => (tile === null ? undefined : tileTexts[tile]));
   const spokenTexts = blankTexts.map((text) => text ?? 'blank');
@@ -34,7 +35,7 @@ export function RuleSentence({ rule, round, onClearBlank }: RuleSentenceProps): 
   function renderToken(token: RuleToken, tokenIndex: number): ReactElement {
     if ('word' in token) {
       return (
-        <Text key={tokenIndex} aria-hidden variant="question">
+        <Text key={tokenIndex} aria-hidden variant={wordVariant}>
           {token.word}
         </Text>
       );
@@ -54,9 +55,9 @@ export function RuleSentence({ rule, round, onClearBlank }: RuleSentenceProps): 
 
   return (
     <Card style={styles.card}>
-      <Row accessible role="heading" aria-label={fillRuleText(rule, spokenTexts)}>
-        <TopicBadge topicId={rule.topicId} />
-      </Row>
+      <View accessible role="heading" aria-label={fillRuleText(rule, spokenTexts)}>
+        <TopicEmblem gameId="ruleFillIn" topicId={rule.topicId} />
+      </View>
       <Row gap="none" style={styles.sentence}>
         {splitRuleText(rule.text).map((tokens, groupIndex) => (
           <Row key={groupIndex} gap="none" style={styles.group}>
@@ -69,13 +70,7 @@ export function RuleSentence({ rule, round, onClearBlank }: RuleSentenceProps): 
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, borderTopWidth: 6, borderTopColor: GAME_COLORS.ruleFillIn },
-  sentence: {
-    flexGrow: 1,
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    columnGap: 6,
-    rowGap: SPACING.xs,
-  },
+  card: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, borderRadius: RADIUS.lg },
+  sentence: { flexWrap: 'wrap', justifyContent: 'center', columnGap: 6, rowGap: SPACING.xs },
   group: { maxWidth: '100%' },
 });

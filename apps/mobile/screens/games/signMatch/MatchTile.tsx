@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import CheckIcon from 'react-native-heroicons/solid/CheckIcon';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { TouchableCard } from '@/components/ui/Card';
@@ -30,40 +30,50 @@ export function MatchTile({
   children,
 }: MatchTileProps): ReactElement {
   const { colors } = useTheme();
-  if (isMatched) {
-    return (
-      <View style={style}>
-        <Animated.View
-          entering={ZoomIn.duration(MOTION_DURATION_MS)}
-          style={[styles.tile, styles.matched, { backgroundColor: colors.successSurface }]}
-        >
-          <Icon icon={CheckIcon} color="success" />
-        </Animated.View>
-      </View>
-    );
-  }
   return (
-    <Shake trigger={mistakeNumber} style={style}>
+    <Shake trigger={mistakeNumber} aria-hidden={isMatched} style={style}>
       <TouchableCard
         role="checkbox"
         label={label}
         aria-checked={isSelected}
+        disabled={isMatched}
         onPress={onPress}
         style={[
           styles.tile,
-          styles.raised,
+          isMatched && styles.hidden,
           mistakeNumber > 0 && { borderColor: colors.error, backgroundColor: colors.errorSurface },
           isSelected && { borderColor: colors.primary, backgroundColor: colors.primarySurface },
         ]}
       >
         {children}
       </TouchableCard>
+      {isMatched && (
+        <Animated.View
+          entering={ZoomIn.duration(MOTION_DURATION_MS)}
+          style={[styles.matched, { backgroundColor: colors.successSurface }]}
+        >
+          <Icon icon={CheckIcon} color="success" />
+        </Animated.View>
+      )}
     </Shake>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xs },
-  raised: { borderWidth: 2, borderBottomWidth: 4 },
-  matched: { borderRadius: RADIUS.md },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACING.xs,
+    borderWidth: 2,
+    borderBottomWidth: 4,
+  },
+  hidden: { opacity: 0 },
+  matched: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.md,
+  },
 });

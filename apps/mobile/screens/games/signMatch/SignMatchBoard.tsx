@@ -15,7 +15,8 @@ import type { BoardProps } from '../round/gameDefinition';
 import { ComboBadge, StatusStrip } from '../round/StatusStrip';
 import { MatchTile } from './MatchTile';
 
-const TALL_WINDOW_HEIGHT = 780;
+const MIN_SIGN_SIZE = 56;
+const SIGN_WINDOW_FRACTION = 0.09;
 const ROW_DELAY_MS = 40;
 
 interface Selection {
@@ -33,7 +34,7 @@ function getFeedback({ lastPair }: SignMatchRound, translate: TranslateFunction)
 
 export function SignMatchBoard({ round, updateRound }: BoardProps<SignMatchRound>): ReactElement {
   const translate = useTranslate();
-  const signSize = useWindowDimensions().height < TALL_WINDOW_HEIGHT ? 56 : 80;
+  const signSize = Math.max(MIN_SIGN_SIZE, useWindowDimensions().height * SIGN_WINDOW_FRACTION);
   const [selection, setSelection] = useState<Selection>({});
   const { boards, boardIndex, matchedSignIds, lastPair, tally } = round;
   const { signs, meanings } = getItemAt(boards, boardIndex);
@@ -66,7 +67,7 @@ export function SignMatchBoard({ round, updateRound }: BoardProps<SignMatchRound
           <Animated.View
             key={sign.id}
             entering={FadeInRight.duration(MOTION_DURATION_MS).delay(rowIndex * ROW_DELAY_MS)}
-            style={[styles.row, { minHeight: signSize + SPACING.md }]}
+            style={styles.row}
           >
             <MatchTile
               label={translate(sign).description}

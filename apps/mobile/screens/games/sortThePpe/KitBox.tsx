@@ -18,6 +18,8 @@ import {
 } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { KitEntry } from '@/domain/games/sortThePpe';
+import { useTranslate } from '@/hooks/useTranslate';
+import { useIsTallWindow } from '../round/useIsTallWindow';
 
 export function getBoxTitle(isWorn: boolean): string {
   return isWorn ? 'Wear it' : 'Not for this job';
@@ -27,13 +29,24 @@ interface KitBoxProps {
   isWorn: boolean;
   /** The box shows those that belong in it, wherever they were dropped. */
   sortedEntries: KitEntry[];
+  /** Shows larger artwork, with the items' names. */
+  isExpanded: boolean;
   isEnabled: boolean;
   onPress(): void;
 }
 
-export function KitBox({ isWorn, sortedEntries, isEnabled, onPress }: KitBoxProps): ReactElement {
+export function KitBox({
+  isWorn,
+  sortedEntries,
+  isExpanded,
+  isEnabled,
+  onPress,
+}: KitBoxProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONES[isWorn ? 'success' : 'warning'];
+  const translate = useTranslate();
+  const isTallWindow = useIsTallWindow();
+  const artworkSize = (isTallWindow ? 60 : 28) + (isExpanded ? 20 : 0);
   const title = getBoxTitle(isWorn);
   const entries = sortedEntries.filter(({ placement }) => placement.isWorn === isWorn);
   return (
@@ -44,11 +57,11 @@ export function KitBox({ isWorn, sortedEntries, isEnabled, onPress }: KitBoxProp
       style={[
         styles.box,
         { backgroundColor: colors[background], borderColor: colors[foreground] },
-        !isEnabled && styles.idle,
+        !isEnabled && !isExpanded && styles.idle,
       ]}
     >
       <Text
-        variant="captionStrong"
+        variant={isTallWindow ? 'heading' : 'captionStrong'}
         color={foreground}
         maxFontSizeMultiplier={FIXED_AREA_FONT_SCALE}
         isCentered
@@ -57,11 +70,27 @@ export function KitBox({ isWorn, sortedEntries, isEnabled, onPress }: KitBoxProp
       </Text>
       <Row gap="none" style={styles.contents}>
         {entries.length === 0 && (
-          <Icon icon={isWorn ? CheckCircleIcon : NoSymbolIcon} size={28} color={foreground} />
+          <Icon
+            icon={isWorn ? CheckCircleIcon : NoSymbolIcon}
+            size={artworkSize}
+            color={foreground}
+          />
         )}
         {entries.map(({ item }) => (
-          <Animated.View key={item.id} entering={ZoomIn.duration(MOTION_DURATION_MS)}>
-            <Artwork imageId={item.id} style={styles.artwork} />
+          <Animated.View
+            key={item.id}
+            entering={ZoomIn.duration(MOTION_DURATION_MS)}
+            style={[styles.item, isExpanded && styles.expandedItem]}
+          >
+            <Artwork
+              imageId={item.id}
+              style={[styles.artwork, { width: artworkSize, height: artworkSize }]}
+            />
+            {isExpanded && (
+              <Text variant="smallStrong" maxFontSizeMultiplier={FIXED_AREA_FONT_SCALE} isCentered>
+                {translate(item).name}
+              </Text>
+            )}
           </Animated.View>
         ))}
       </Row>
@@ -72,18 +101,17 @@ export function KitBox({ isWorn, sortedEntries, isEnabled, onPress }: KitBoxProp
 const styles = StyleSheet.create({
   box: {
     flex: 1,
-    justifyContent: 'center',
     gap: SPACING.xs,
-    padding: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: 2,
     borderWidth: 2,
     borderRadius: RADIUS.lg,
   },
   idle: { borderStyle: 'dashed' },
-  contents: { flexWrap: 'wrap', justifyContent: 'center' },
+  contents: { flexGrow: 1, alignContent: 'center', flexWrap: 'wrap', justifyContent: 'center' },
+  item: { alignItems: 'center', padding: 1 },
+  expandedItem: { width: '100%', paddingVertical: SPACING.xs },
   artwork: {
-    width: 36,
-    height: 36,
-    margin: 1,
     padding: 2,
     borderRadius: RADIUS.sm,
     backgroundColor: ARTWORK_COLORS.backdrop,

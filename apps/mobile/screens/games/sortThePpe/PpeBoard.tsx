@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -17,10 +17,9 @@ import { playTapHaptic } from '@/services/feedback';
 import { Feedback, type FeedbackProps } from '../round/Feedback';
 import type { BoardProps } from '../round/gameDefinition';
 import { ComboBadge, StatusStrip } from '../round/StatusStrip';
+import { useIsTallWindow } from '../round/useIsTallWindow';
 import { getBoxTitle, KitBox } from './KitBox';
 import { KitTile } from './KitTile';
-
-const TALL_WINDOW_HEIGHT = 780;
 
 function getFeedback(round: PpeRound, translate: TranslateFunction): FeedbackProps {
   const entry = round.sortedEntries.at(-1);
@@ -28,13 +27,13 @@ function getFeedback(round: PpeRound, translate: TranslateFunction): FeedbackPro
   const { isWorn, reason } = translate(entry.placement);
   const answer = `${translate(entry.item).name}: ${getBoxTitle(isWorn).toLowerCase()}`;
   return round.missedEntries.includes(entry)
-    ? { tone: 'error', title: `No. ${answer}`, text: reason }
-    : { tone: 'success', title: `Yes. ${answer}`, text: reason };
+    ? { tone: 'error', title: `Wrong box. ${answer}`, text: reason }
+    : { tone: 'success', title: `Right. ${answer}`, text: reason };
 }
 
 export function PpeBoard({ round, updateRound }: BoardProps<PpeRound>): ReactElement {
   const translate = useTranslate();
-  const isWindowTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const isTallWindow = useIsTallWindow();
   const [lastSelectedEntry, setLastSelectedEntry] = useState<KitEntry | null>(null);
   const [traySize, setTraySize] = useState({ width: 0, height: 0 });
   const { kits, kitIndex, sortedEntries, tally } = round;
@@ -75,7 +74,7 @@ export function PpeBoard({ round, updateRound }: BoardProps<PpeRound>): ReactEle
   );
   return (
     <Screen header={strip} footer={footer} contentKey={job.id}>
-      <Text role="heading" variant={isWindowTall ? 'heading' : 'captionStrong'}>
+      <Text role="heading" variant={isTallWindow ? 'heading' : 'captionStrong'}>
         {description}
       </Text>
       {unsortedEntries.length > 0 && (
@@ -90,7 +89,7 @@ export function PpeBoard({ round, updateRound }: BoardProps<PpeRound>): ReactEle
               key={entry.item.id}
               imageId={entry.item.id}
               name={translate(entry.item).name}
-              artworkHeight={isWindowTall ? 88 : 48}
+              artworkHeight={isTallWindow ? 84 : 48}
               isSelected={entry === selectedEntry}
               isSorted={sortedEntries.includes(entry)}
               onSelect={() => selectEntry(entry)}
@@ -105,6 +104,7 @@ export function PpeBoard({ round, updateRound }: BoardProps<PpeRound>): ReactEle
             key={String(isWorn)}
             isWorn={isWorn}
             sortedEntries={sortedEntries}
+            isExpanded={unsortedEntries.length === 0}
             isEnabled={selectedEntry !== undefined}
             onPress={() => selectedEntry && sortEntry(selectedEntry, isWorn)}
           />

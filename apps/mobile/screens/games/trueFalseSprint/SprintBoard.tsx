@@ -1,10 +1,13 @@
 import { useCallback, useEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ArrowLeftIcon from 'react-native-heroicons/mini/ArrowLeftIcon';
 import ArrowRightIcon from 'react-native-heroicons/mini/ArrowRightIcon';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
+import { GAME_COLORS } from '@/constants/gameColors';
+import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { getItemAt } from '@/domain/games/round';
 import {
@@ -78,21 +81,35 @@ export function SprintBoard({ round, updateRound }: BoardProps<SprintRound>): Re
           color={colors.success}
         />
       )}
-      <Shake trigger={isRevealed ? tally.wrongCount : 0} style={styles.deck}>
-        <StatementCard
-          key={id}
-          text={statement}
-          topicId={topicId}
-          isMissed={isRevealed}
-          onAnswer={submitAnswer}
-        />
-      </Shake>
+      {/* On a pause, the card's exit animation would give away its answer. */}
+      <LayoutAnimationConfig skipExiting>
+        <Shake trigger={isRevealed ? tally.wrongCount : 0} style={styles.deck}>
+          <View style={[styles.cardBack, styles.tiltedLeft]} />
+          <View style={[styles.cardBack, styles.tiltedRight]} />
+          <StatementCard
+            key={id}
+            isTrue={isTrue}
+            text={statement}
+            topicId={topicId}
+            isMissed={isRevealed}
+            onAnswer={submitAnswer}
+          />
+        </Shake>
+      </LayoutAnimationConfig>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  deck: { flexGrow: 1 },
+  deck: { flexGrow: 1, margin: SPACING.xs },
+  cardBack: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: RADIUS.lg,
+    backgroundColor: GAME_COLORS.trueFalseSprint,
+  },
+  tiltedLeft: { opacity: 0.35, transform: [{ rotate: '-2.5deg' }] },
+  tiltedRight: { transform: [{ rotate: '1.8deg' }] },
   answer: { flex: 1, minHeight: 64 },
   reversed: { flexDirection: 'row-reverse' },
 });

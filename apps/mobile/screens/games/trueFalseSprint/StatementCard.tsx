@@ -1,23 +1,26 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import CheckIcon from 'react-native-heroicons/mini/CheckIcon';
 import XMarkIcon from 'react-native-heroicons/mini/XMarkIcon';
 import Animated, {
   clamp,
+  SlideOutLeft,
+  SlideOutRight,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
   ZoomIn,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { TopicBadge } from '@/components/TopicBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { MOTION_DURATION_MS, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { TopicEmblem } from '../round/TopicEmblem';
+import { useIsTallWindow } from '../round/useIsTallWindow';
 
 const ACTIVATION_DISTANCE = 10;
 const SWIPE_DISTANCE = 80;
@@ -26,6 +29,8 @@ const DEGREES_PER_POINT = 0.05;
 interface StatementCardProps {
   text: string;
   topicId: number;
+  /** Sets the side that the card leaves by. */
+  isTrue: boolean;
   isMissed: boolean;
   onAnswer(isTrue: boolean): void;
 }
@@ -34,10 +39,12 @@ interface StatementCardProps {
 export const StatementCard = memo(function StatementCard({
   text,
   topicId,
+  isTrue,
   isMissed,
   onAnswer,
 }: StatementCardProps): ReactElement {
   const { colors } = useTheme();
+  const isTallWindow = useIsTallWindow();
   const translateX = useSharedValue(0);
   const swipe = Gesture.Pan()
     .withTestId('statement-swipe')
@@ -64,39 +71,54 @@ export const StatementCard = memo(function StatementCard({
   }));
 
   return (
-    <View style={styles.layer}>
-      <Card style={[styles.deck, styles.leftDeck]} />
-      <Card style={[styles.deck, styles.rightDeck]} />
-      <Animated.View entering={ZoomIn.duration(MOTION_DURATION_MS)} style={styles.layer}>
-        <GestureDetector gesture={swipe} touchAction="pan-y">
-          <Animated.View style={[styles.layer, cardStyle]}>
-            <Card style={[styles.card, isMissed && { borderColor: colors.error }]}>
-              <TopicBadge topicId={topicId} />
-              <Text role="heading" variant="question" isCentered style={styles.statement}>
-                {text}
-              </Text>
-              <Row aria-hidden style={styles.stamps}>
-                <Animated.View style={trueStampStyle}>
-                  <Badge tone="success" icon={CheckIcon} text="True" />
-                </Animated.View>
-                <Animated.View style={falseStampStyle}>
-                  <Badge tone="error" icon={XMarkIcon} text="False" />
-                </Animated.View>
-              </Row>
-            </Card>
-          </Animated.View>
-        </GestureDetector>
-      </Animated.View>
-    </View>
+    <Animated.View
+      entering={ZoomIn.duration(MOTION_DURATION_MS)}
+      exiting={(isTrue ? SlideOutRight : SlideOutLeft).duration(MOTION_DURATION_MS)}
+      style={styles.layer}
+    >
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <Animated.View style={[styles.layer, cardStyle]}>
+          <Card style={[styles.card, isMissed && { borderColor: colors.error }]}>
+            <TopicEmblem gameId="trueFalseSprint" topicId={topicId} />
+            <Text
+              role="heading"
+              variant="question"
+              isCentered
+              style={isTallWindow && styles.statement}
+            >
+              {text}
+            </Text>
+            <Row aria-hidden style={styles.stamps}>
+              <Animated.View style={trueStampStyle}>
+                <Badge tone="success" icon={CheckIcon} text="True" />
+              </Animated.View>
+              <Animated.View style={falseStampStyle}>
+                <Badge tone="error" icon={XMarkIcon} text="False" />
+              </Animated.View>
+            </Row>
+          </Card>
+        </Animated.View>
+      </GestureDetector>
+    </Animated.View>
   );
 });
 
 const styles = StyleSheet.create({
   layer: { flexGrow: 1 },
-  deck: { position: 'absolute', inset: SPACING.xs, borderRadius: RADIUS.lg },
-  leftDeck: { transform: [{ rotate: '-2.5deg' }] },
-  rightDeck: { transform: [{ rotate: '2deg' }] },
-  card: { flexGrow: 1, justifyContent: 'space-between', borderWidth: 2, borderRadius: RADIUS.lg },
+
+  card: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    borderWidth: 2,
+    borderRadius: RADIUS.lg,
+  },
   statement: { fontSize: 24, lineHeight: 32 },
-  stamps: { justifyContent: 'space-between' },
+  stamps: {
+    position: 'absolute',
+    top: SPACING.sm,
+    left: SPACING.sm,
+    right: SPACING.sm,
+    justifyContent: 'space-between',
+  },
 });
