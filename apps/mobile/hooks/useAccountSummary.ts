@@ -8,7 +8,7 @@ const PLAN_SUMMARIES: Record<PlanState, string> = {
   lifetime: 'Lifetime Premium',
   renewing: 'Premium',
   cancelled: 'Premium',
-  unchecked: 'Premium paused',
+  unchecked: 'Premium check due',
 };
 
 export function useAccountSummary(): string {

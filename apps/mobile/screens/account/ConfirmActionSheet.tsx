@@ -39,6 +39,7 @@ export function ConfirmActionSheet({
 
   const footer = (
     <>
+      {failure && <Notice tone="error" text={OUTCOME_TEXT[failure].message} />}
       <Button
         title={confirmTitle}
         variant="danger"
@@ -48,9 +49,5 @@ export function ConfirmActionSheet({
       <Button title="Not now" variant="link" onPress={onClose} />
     </>
   );
-  return (
-    <Sheet title={title} message={failure ? undefined : message} onClose={onClose} footer={footer}>
-      {failure && <Notice tone="error" text={OUTCOME_TEXT[failure].message} />}
-    </Sheet>
-  );
+  return <Sheet title={title} message={message} onClose={onClose} footer={footer} />;
 }

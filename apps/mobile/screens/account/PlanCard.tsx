@@ -10,11 +10,11 @@ import type { PlanState } from '@/domain/entitlement';
 import { usePlanDescription } from './usePlanDescription';
 
 const BADGES: Record<PlanState, { text: string; tone: Tone }> = {
-  free: { text: 'Your plan', tone: 'primary' },
+  free: { text: 'Your plan', tone: 'neutral' },
   lifetime: { text: 'Active', tone: 'success' },
   renewing: { text: 'Active', tone: 'success' },
   cancelled: { text: 'Cancelled', tone: 'warning' },
-  unchecked: { text: 'Paused', tone: 'warning' },
+  unchecked: { text: 'Check due', tone: 'warning' },
   expired: { text: 'Ended', tone: 'error' },
 };
 

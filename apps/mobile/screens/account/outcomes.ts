@@ -65,7 +65,8 @@ export const OUTCOME_TEXT: Record<Outcome, OutcomeText> = {
     icon: ArrowUturnLeftIcon,
     tone: 'primary',
     title: 'Payment page closed',
-    message: 'No payment has reached us. If you did pay, wait a minute and tap Restore.',
+    message:
+      'No payment has reached us. If you did pay, wait a minute, then restore your purchases.',
     canRetry: false,
   },
   refused: {
@@ -109,7 +110,7 @@ export const OUTCOME_TEXT: Record<Outcome, OutcomeText> = {
     tone: 'primary',
     title: 'Nothing to restore',
     message:
-      'This account has no purchases. If you paid with another email, sign out and use that one.',
+      'This account has no purchases. If you paid with another email, sign out in Settings and use that one.',
     canRetry: false,
   },
 };

@@ -15,11 +15,11 @@ export function usePlanDescription(): PlanDescription {
   const { plan, expiresAt } = useStoreState('entitlement', (store) => store.entitlement);
   const date = expiresAt === null ? '' : formatLongDate(expiresAt);
   const details: Record<PlanState, string> = {
-    free: 'Premium opens every topic and mock exam',
+    free: 'Premium opens every topic and mock',
     lifetime: 'Yours for good. Nothing to renew',
     renewing: `Renews on ${date}`,
     cancelled: `Ends on ${date}`,
-    unchecked: 'Paused until we can check your plan online',
+    unchecked: 'Locked until we check your plan online',
     expired: `Ended on ${date}`,
   };
   const title = plan === 'none' ? 'Free plan' : `${PLAN_TEXT[plan].name} Premium`;

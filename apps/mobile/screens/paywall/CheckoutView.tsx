@@ -1,6 +1,5 @@
 import type { Plan } from '@hardhat-ready/api-contract';
 import type { ReactElement } from 'react';
-import { AppLogo } from '@/components/AppLogo';
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
@@ -9,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useStoreState } from '@/hooks/useStoreState';
 import { IdentityCard } from '../account/IdentityCard';
 import { describeRenewal, formatPlanPrice, PLAN_TEXT } from './planText';
+import { PremiumBenefits } from './PremiumBenefits';
 
 interface CheckoutViewProps {
   header: ReactElement;
@@ -51,7 +51,6 @@ export function CheckoutView({
       </Column>
       <IdentityCard signedOutText="An account keeps Premium yours if you change or lose your phone." />
       <HeroCard>
-        <AppLogo size={44} />
         <Column gap="xs">
           <Text variant="bodyStrong" color="accent">
             {`${PLAN_TEXT[plan.id].name} Premium`}
@@ -61,6 +60,7 @@ export function CheckoutView({
           </Text>
         </Column>
         <Text color="onHeroSecondary">{describeRenewal(plan)}</Text>
+        <PremiumBenefits />
       </HeroCard>
     </Screen>
   );

@@ -26,7 +26,7 @@ export function ConfirmingView({ header, onClose }: ConfirmingViewProps): ReactE
       <EmptyState
         icon={Spinner}
         title={TITLE}
-        message="This usually takes a few seconds. Premium opens by itself, even if you leave this screen."
+        message="This usually takes a few seconds. You don’t have to wait here."
       />
     </Screen>
   );

@@ -47,9 +47,7 @@ export function CurrentPlanView({
 
   return (
     <Screen header={header} footer={renderFooter()}>
-      <PlanCard>
-        <PremiumBenefits />
-      </PlanCard>
+      <PlanCard>{!canUpgrade && <PremiumBenefits />}</PlanCard>
       {canUpgrade && lifetimePlan && (
         <Card>
           <Text role="heading" variant="heading">

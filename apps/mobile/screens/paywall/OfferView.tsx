@@ -10,8 +10,8 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { PlanId } from '@/domain/entitlement';
 import { useIsCompact } from '@/hooks/useIsCompact';
+import { usePlanState } from '@/hooks/usePlanState';
 import { OUTCOME_TEXT } from '../account/outcomes';
-import { usePlanDescription } from '../account/usePlanDescription';
 import { PlanOption } from './PlanOption';
 import { describeRenewal, formatPlanPrice } from './planText';
 import { PremiumBenefits } from './PremiumBenefits';
@@ -38,7 +38,7 @@ export function OfferView({
   onContinue,
 }: OfferViewProps): ReactElement {
   const { plans, isLoading, failure, retry } = plansRequest;
-  const currentPlan = usePlanDescription();
+  const planState = usePlanState();
   const isCompact = useIsCompact();
   const footer = selectedPlan ? (
     <Button
@@ -58,10 +58,10 @@ export function OfferView({
           text={OUTCOME_TEXT[failure].message}
         />
       )}
-      {currentPlan.state === 'expired' && (
+      {planState === 'expired' && (
         <Notice
           icon={OUTCOME_TEXT.expired.icon}
-          text={`${currentPlan.title}: ${currentPlan.detail}. Your progress is safe.`}
+          text="Your Premium has ended. Your progress is safe: choose a plan to carry on."
         />
       )}
       <HeroCard>

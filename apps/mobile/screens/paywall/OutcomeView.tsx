@@ -31,7 +31,7 @@ export function OutcomeView({
   const footer = (
     <>
       {canRetry && <Button title={retryTitle} isBusy={isRetrying} onPress={onRetry} />}
-      <Button title="Back to plans" variant={canRetry ? 'link' : 'primary'} onPress={onBack} />
+      <Button title="Go back" variant={canRetry ? 'link' : 'primary'} onPress={onBack} />
     </>
   );
   return (

@@ -15,6 +15,6 @@ export function formatPlanPrice(plan: Plan): string {
 
 export function describeRenewal(plan: Plan): string {
   return plan.id === 'lifetime'
-    ? 'One payment. Nothing renews, so there’s nothing to cancel.'
+    ? 'One payment. Nothing to renew or cancel.'
     : `Renews at ${formatPlanPrice(plan)} until you cancel. Cancel any time in Settings, under Account.`;
 }

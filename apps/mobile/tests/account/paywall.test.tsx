@@ -9,7 +9,13 @@ import {
   openPremiumTopic,
   setDevSettings,
 } from './accountActions';
-import { createServerDevice, getCheckoutRedirect, hangForever, LIFETIME } from './fakeServer';
+import {
+  createReply,
+  createServerDevice,
+  getCheckoutRedirect,
+  hangForever,
+  LIFETIME,
+} from './fakeServer';
 
 const OFFLINE_TEXT = "You're offline — try again when connected";
 
@@ -41,6 +47,28 @@ test('states the price, the renewal and how to cancel', async () => {
 
 test('asks a signed-out user to sign in before paying', async () => {
   await openPaywall();
+
+  await press(BUY_LIFETIME);
+
+  expectHeading('Sign in to buy');
+});
+
+test('skips the payment when the account that signs in already has premium', async () => {
+  await openPaywall({
+    plan: 'yearly',
+    prepare: ({ stores }) => stores.account.getState().signOut(),
+  });
+  await press(BUY_LIFETIME);
+
+  await press('Sign in or create account');
+
+  expectPracticeSetup();
+});
+
+test('asks for a sign-in when the session ends at checkout', async () => {
+  const app = await openPaywall({ device: createServerDevice() });
+  app.server.accessToken = 'revoked';
+  app.server.routes['POST /oauth/token'] = () => createReply({ error: 'invalid_grant' }, 400);
 
   await press(BUY_LIFETIME);
 

@@ -10,7 +10,7 @@ import {
 } from './fakeServer';
 
 jest.mock('expo-crypto', () => {
-  const crypto = require('node:crypto');
+  const crypto = jest.requireActual('node:crypto');
   return {
     CryptoDigestAlgorithm: { SHA256: 'sha256' },
     CryptoEncoding: { BASE64: 'base64' },
