@@ -1,12 +1,9 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ComponentProps } from 'react';
+import { GlyphSet, type GlyphName } from '@/constants/glyphSet';
 import type { IconComponent } from './ui/Icon';
-
-type GlyphName = ComponentProps<typeof MaterialCommunityIcons>['name'];
 
 export function createGlyphIcon(name: GlyphName): IconComponent {
   return function GlyphIcon(props) {
-    return <MaterialCommunityIcons name={name} {...props} />;
+    return <GlyphSet name={name} {...props} />;
   };
 }
 

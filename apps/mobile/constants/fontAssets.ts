@@ -1,5 +1,5 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { FontSource } from 'expo-font';
+import { GlyphSet } from './glyphSet';
 import { FONTS } from './theme';
 
 export const FONT_ASSETS: Record<string, FontSource> = {
@@ -7,5 +7,5 @@ export const FONT_ASSETS: Record<string, FontSource> = {
   [FONTS.semiBold]: require('../assets/fonts/Inter_600SemiBold.ttf'),
   [FONTS.bold]: require('../assets/fonts/Inter_700Bold.ttf'),
   [FONTS.mono]: require('../assets/fonts/SpaceMono_700Bold.ttf'),
-  ...MaterialCommunityIcons.font,
+  ...GlyphSet.font,
 };
