@@ -5,6 +5,7 @@ import SparklesIcon from 'react-native-heroicons/outline/SparklesIcon';
 import { getPassText, PassBadge } from '@/components/PassBadge';
 import { ResumeMockRow } from '@/components/ResumeMockRow';
 import { TabHeader } from '@/components/TabHeader';
+import { TestRulesCard } from '@/components/TestRulesCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListScreen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
@@ -17,7 +18,6 @@ import { useIsPremium } from '@/hooks/useIsPremium';
 import { useLibrary } from '@/hooks/useLibrary';
 import { useOpenPaywall } from '@/hooks/useOpenPaywall';
 import { useProgress } from '@/hooks/useProgress';
-import { MockRulesCard } from './MockRulesCard';
 import { StartMockSheet } from './StartMockSheet';
 
 export function MockListScreen(): ReactElement {
@@ -55,7 +55,7 @@ export function MockListScreen(): ReactElement {
         ListHeaderComponent={
           <Column>
             <ResumeMockRow />
-            <MockRulesCard />
+            <TestRulesCard title="Timed like the real test" />
             <ListRow
               icon={SparklesIcon}
               tone="accent"

@@ -11,15 +11,15 @@ export interface TestDaySection {
   points: { title: string; text: string }[];
 }
 
-/** Each fact comes from a CITB or CSCS page. Fees and phone numbers change, so none is given. */
+/** docs/content.md gives the source of each fact. Fees and phone numbers change, so none is given. */
 export const TEST_DAY_SECTIONS: TestDaySection[] = [
   {
     title: 'On the day',
     icon: IdentificationIcon,
     points: [
       {
-        title: 'Bring your ID',
-        text: 'Check which documents CITB accepts when you book. Don’t leave it until the night before.',
+        title: 'Bring photo ID',
+        text: 'Take a signed passport or a UK photocard driving licence. It must be the original, in date, and in the name on your booking. If you have neither, check CITB’s ID list before the day. With no ID, you can’t sit the test.',
       },
       { title: 'Bring your booking', text: 'Take the email or letter that confirms it.' },
       { title: 'Be early', text: 'Get there at least 15 minutes before your test starts.' },
@@ -31,7 +31,7 @@ export const TEST_DAY_SECTIONS: TestDaySection[] = [
     points: [
       {
         title: 'More than one style',
-        text: 'This app asks you to pick one answer. The real test mixes several question styles. CITB’s online demo test lets you try them, and isn’t scored.',
+        text: 'This app asks you to pick one answer. The real test also has picture answers, and questions where you drag words or pictures into place. CITB’s online demo test lets you try them, and isn’t scored.',
       },
       {
         title: 'No separate case studies',

@@ -25,5 +25,5 @@ test('Test day opens offline', async () => {
 
   await openMenuItem('Test day');
 
-  expect(screen.getByText('Bring your ID')).toBeOnTheScreen();
+  expect(screen.getByText('Bring photo ID')).toBeOnTheScreen();
 });

@@ -1,26 +1,33 @@
 import { MOCK_QUESTION_COUNT } from '@hardhat-ready/content';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { HeroCard } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { HeroCard } from './ui/Card';
+import { Column, Row } from './ui/Stack';
+import { Text } from './ui/Text';
 import { MOCK_DURATION_SEC, MOCK_PASS_MARK } from '@/domain/mockExam';
 
 const RULES = [
   { value: MOCK_QUESTION_COUNT, unit: 'questions' },
   { value: MOCK_DURATION_SEC / 60, unit: 'minutes' },
-  { value: MOCK_PASS_MARK, unit: 'to pass' },
+  { value: MOCK_PASS_MARK, unit: 'right to pass' },
 ];
 
-export function MockRulesCard(): ReactElement {
+export function TestRulesCard({ title }: { title: string }): ReactElement {
   return (
     <HeroCard>
-      <Text variant="bodyStrong" color="onHero">
-        Timed like the real test
+      <Text role="heading" variant="heading" color="onHero">
+        {title}
       </Text>
       <Row style={styles.rules}>
         {RULES.map(({ value, unit }) => (
-          <Column key={unit} accessible gap="none" style={styles.rule}>
+          <Column
+            key={unit}
+            accessible
+            role="group"
+            aria-label={`${value} ${unit}`}
+            gap="none"
+            style={styles.rule}
+          >
             <Text variant="title" color="accent">
               {value}
             </Text>
