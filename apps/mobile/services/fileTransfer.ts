@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 export interface PickedFile {
   sizeBytes: number;
@@ -23,7 +24,10 @@ export const deviceFileTransfer: FileTransfer = {
   },
   async pickFile() {
     // Mail and chat apps change a file's MIME type, so no type filter is set.
-    const { assets } = await getDocumentAsync();
+    const { assets } = await getDocumentAsync({
+      // Android would copy a file of any size on its main thread. `File` reads its content URI.
+      copyToCacheDirectory: Platform.OS !== 'android',
+    });
     if (!assets?.[0]) return null;
     const file = new File(assets[0].uri);
     return { sizeBytes: file.size, readBytes: () => file.bytes() };
