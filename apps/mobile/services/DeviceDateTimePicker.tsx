@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
@@ -15,15 +15,28 @@ export interface DateTimePickerProps {
 export function DeviceDateTimePicker({
   themeName,
   onChange,
+  onDismiss,
   ...props
 }: DateTimePickerProps): ReactElement {
+  // Android's open dialog returns to `value` whenever a callback's identity changes.
+  const callbacks = useRef({ onChange, onDismiss });
+  useEffect(() => {
+    callbacks.current = { onChange, onDismiss };
+  });
+  const changeValue = useCallback(
+    (_event: unknown, value: Date) => callbacks.current.onChange(value),
+    [],
+  );
+  const dismissDialog = useCallback(() => callbacks.current.onDismiss(), []);
+
   return (
     <DateTimePicker
       {...props}
       display={process.env.EXPO_OS === 'ios' ? 'spinner' : 'default'}
       locale="en-GB"
       themeVariant={themeName}
-      onValueChange={(_event, value) => onChange(value)}
+      onValueChange={changeValue}
+      onDismiss={dismissDialog}
     />
   );
 }

@@ -21,7 +21,7 @@ export function Overlay({ label, onClose, style, children }: OverlayProps): Reac
       aria-label={label}
       onRequestClose={onClose}
     >
-      <View style={[styles.overlay, style]} onAccessibilityEscape={onClose}>
+      <View collapsable={false} style={[styles.overlay, style]} onAccessibilityEscape={onClose}>
         <Pressable
           role="button"
           aria-label="Dismiss"

@@ -33,7 +33,8 @@ export function SwitchRow({
       </Column>
       <Switch
         accessible
-        aria-label={title}
+        // The native Switch ignores aria-label.
+        accessibilityLabel={title}
         aria-disabled={isDisabled}
         value={isOn}
         disabled={isDisabled}

@@ -16,7 +16,10 @@ import { getCurrentStreakDays } from '@/domain/streak';
 import { parseLocalDate, toLocalDate } from '@/domain/time';
 import { useProgress } from '@/hooks/useProgress';
 import { useToday } from '@/hooks/useToday';
+import { announceText } from '@/services/feedback';
 import { MonthGrid } from './MonthGrid';
+
+const MONTH_FORMAT = 'MMMM yyyy';
 
 export function StreakCalendarCard(): ReactElement {
   const today = useToday();
@@ -26,6 +29,12 @@ export function StreakCalendarCard(): ReactElement {
   const month = addMonths(startOfMonth(parseLocalDate(today)), monthOffset);
   const firstDate = toLocalDate(month);
   const hasEarlierActivity = recentActiveDates.some((date) => date < firstDate);
+
+  function moveMonth(monthCount: number): void {
+    setMonthOffset(monthOffset + monthCount);
+    announceText(format(addMonths(month, monthCount), MONTH_FORMAT));
+  }
+
   return (
     <Card style={styles.card}>
       <Row gap="sm" style={styles.heading}>
@@ -44,23 +53,22 @@ export function StreakCalendarCard(): ReactElement {
           label="Previous month"
           isFilled
           disabled={!hasEarlierActivity}
-          onPress={() => setMonthOffset(monthOffset - 1)}
+          onPress={() => moveMonth(-1)}
         />
         <Text
-          aria-live="polite"
           variant="captionStrong"
           maxFontSizeMultiplier={FIXED_AREA_FONT_SCALE}
           isCentered
           style={styles.month}
         >
-          {format(month, 'MMMM yyyy')}
+          {format(month, MONTH_FORMAT)}
         </Text>
         <IconButton
           icon={ChevronRightIcon}
           label="Next month"
           isFilled
           disabled={monthOffset === 0}
-          onPress={() => setMonthOffset(monthOffset + 1)}
+          onPress={() => moveMonth(1)}
         />
       </Row>
       <MonthGrid month={month} today={today} activeDates={recentActiveDates} />

@@ -1,3 +1,4 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Squares2X2Icon from 'react-native-heroicons/outline/Squares2X2Icon';
@@ -25,6 +26,7 @@ import { MockCountdown } from './MockCountdown';
 import { MockRunSheet, type MockRunStep } from './MockRunSheet';
 
 export function MockRunScreen(): ReactElement | null {
+  const navigation = useNavigation();
   const { answer: answerQuestion, showQuestion } = useStores().mock.getState();
   const runningAttempt = useStoreState('mock', (state) => state.session?.attempt);
   const attempt = useLastPresentValue(runningAttempt);
@@ -36,6 +38,12 @@ export function MockRunScreen(): ReactElement | null {
   const [sheetStep, setSheetStep] = useState<MockRunStep | null>(null);
   // As in the real test, the text starts in English and the voice is in the study language.
   const [isEnglishShown, setIsEnglishShown] = useState(true);
+
+  // Every way back opens the sheet first. REPLACE is the move to the result.
+  usePreventRemove(sheetStep !== 'leave', ({ data: { action } }) => {
+    if (action.type === 'REPLACE') navigation.dispatch(action);
+    else setSheetStep('leave');
+  });
 
   const answer = attempt?.answers[questionIndex];
   if (!attempt || !answer) return null;
@@ -59,7 +67,7 @@ export function MockRunScreen(): ReactElement | null {
     </>
   );
   const header = (
-    <Header exit="close" onExit={() => setSheetStep('leave')} actions={actions}>
+    <Header exit="close" actions={actions}>
       <MockCountdown />
     </Header>
   );

@@ -21,6 +21,22 @@ test('a timer tick re-renders no text but the timer', async () => {
   expect(renderText.mock.calls.map(([props]) => props.children)).toEqual(['44:59']);
 });
 
+test('going back asks before leaving the exam', async () => {
+  await renderApp();
+  await startMock();
+  await press('Close');
+  expect(screen.getByText('Leave this exam?')).toBeOnTheScreen();
+});
+
+test('abandoning from the exam returns to the list with no mock running', async () => {
+  await renderApp();
+  await startMock();
+  await press('Close');
+  await press('Abandon exam');
+  expect(screen.getByRole('button', { name: 'Mock exam 1, Not taken yet' })).toBeOnTheScreen();
+  expect(screen.queryByText('Resume mock exam')).toBeNull();
+});
+
 test('the list shows the best score and its badge', async () => {
   await renderApp({ prepare: ({ stores }) => completeFreeMock(stores, 46) });
   await openTab('Mocks');

@@ -69,6 +69,8 @@ export function KitTile({
 
   return (
     <View
+      // A flattened view is remounted when it gains zIndex, which would cancel the drag.
+      collapsable={false}
       onLayout={(event) => setLayout(event.nativeEvent.layout)}
       style={[styles.slot, isSelected && styles.raised]}
     >
