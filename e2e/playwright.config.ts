@@ -3,6 +3,7 @@ import which from 'which';
 
 const port = Number(process.env.PREVIEW_PORT ?? 8090);
 const previewDirectory = `dist/preview-${port}`;
+const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium');
 
 export default defineConfig({
   outputDir: `test-results/${port}`,
@@ -13,6 +14,14 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'flows', testMatch: '*.flow.ts' },
     { name: 'captures', testDir: 'captures', testMatch: '*.capture.ts' },
+    {
+      name: 'benchmark',
+      testDir: 'benchmark',
+      testMatch: '*.benchmark.ts',
+      timeout: 1_800_000,
+      // Hermes has no JIT, and its bytecode is compiled before launch.
+      use: { launchOptions: { executablePath, args: ['--js-flags=--jitless --no-lazy'] } },
+    },
   ],
   use: {
     baseURL: `http://localhost:${port}`,
@@ -21,7 +30,7 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     actionTimeout: 15_000,
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath },
   },
   webServer: {
     command: `npx expo export --platform web --output-dir ${previewDirectory} && npx sirv ${previewDirectory} --single --quiet --port ${port}`,
