@@ -12,7 +12,7 @@ import { isCorrectPassword, parseEmail, parseNewPassword } from './credentials';
 import { authorizeUser } from './oauth';
 import { resetPassword, sendResetLink } from './passwordReset';
 import { clearAttempts, consumeAttempt, type RateLimitName } from './rateLimits';
-import { createUser, findUserByEmail, type User } from './users';
+import { createUser, findUserByEmail, isPasswordUnchanged, type User } from './users';
 
 async function enforceRateLimit(name: RateLimitName, key: string | undefined): Promise<void> {
   if (key && !(await consumeAttempt(name, key))) throw new FormError('rateLimited');
@@ -39,6 +39,8 @@ async function findUserByCredentials(email: string, password: string): Promise<U
 
 async function completeSignIn(user: User, request: AuthorizationRequest): Promise<string> {
   const redirectUri = await authorizeUser(user.id, request);
+  // A reset deletes only the codes that exist, so it misses this one if it ran during bcrypt.
+  if (!(await isPasswordUnchanged(user))) throw new FormError('wrongCredentials');
   await deleteCookie('typed_email');
   return redirectUri;
 }

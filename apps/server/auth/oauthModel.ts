@@ -1,19 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import { OAUTH_CLIENT_ID } from '@hardhat-ready/api-contract';
 import OAuth2Server from '@node-oauth/oauth2-server';
-import { eq } from 'drizzle-orm';
-import { authorizationCodes } from '../db/schema';
+import { eq, getTableColumns } from 'drizzle-orm';
+import { authorizationCodes, users } from '../db/schema';
 import { getServices } from '../runtime/services';
 import { issueAccessToken } from './accessTokens';
 import { hashToken } from './opaqueTokens';
 import { isListedRedirectUri } from './redirectUris';
 import { createSession, findSessionByRefreshToken, rotateRefreshToken } from './sessions';
+import { isPasswordUnchanged } from './users';
 
 /** The library passes this object unchanged from a grant's lookup to its `saveToken`. */
-interface GrantUser {
+type GrantUser = CodeGrantUser | RefreshGrantUser;
+
+interface CodeGrantUser {
   id: string;
   sessionId: string;
-  usedRefreshToken?: string;
+  passwordHash: string;
+}
+
+interface RefreshGrantUser {
+  id: string;
+  sessionId: string;
+  usedRefreshToken: string;
 }
 
 function getAppClient(): OAuth2Server.Client {
@@ -22,6 +31,20 @@ function getAppClient(): OAuth2Server.Client {
     grants: ['authorization_code', 'refresh_token'],
     redirectUris: getServices().config.REDIRECT_URIS,
   };
+}
+
+async function saveCodeGrant(user: CodeGrantUser, refreshToken: string): Promise<void> {
+  await createSession(user.sessionId, user.id, refreshToken);
+  // A reset that ran after the code was spent found neither the code nor this session.
+  if (!(await isPasswordUnchanged(user))) {
+    throw new OAuth2Server.InvalidGrantError('Invalid grant: authorization code is invalid');
+  }
+}
+
+async function saveRefreshGrant(user: RefreshGrantUser, refreshToken: string): Promise<void> {
+  if (!(await rotateRefreshToken(user.sessionId, user.usedRefreshToken, refreshToken))) {
+    throw new OAuth2Server.InvalidGrantError('Invalid grant: refresh token is invalid');
+  }
 }
 
 export const oauthModel: OAuth2Server.AuthorizationCodeModel & OAuth2Server.RefreshTokenModel = {
@@ -44,8 +67,9 @@ export const oauthModel: OAuth2Server.AuthorizationCodeModel & OAuth2Server.Refr
   async getAuthorizationCode(authorizationCode) {
     const { database } = getServices();
     const [row] = await database
-      .select()
+      .select({ ...getTableColumns(authorizationCodes), passwordHash: users.passwordHash })
       .from(authorizationCodes)
+      .innerJoin(users, eq(users.id, authorizationCodes.userId))
       .where(eq(authorizationCodes.codeHash, hashToken(authorizationCode)));
     if (!row) return false;
     return {
@@ -55,7 +79,11 @@ export const oauthModel: OAuth2Server.AuthorizationCodeModel & OAuth2Server.Refr
       codeChallenge: row.codeChallenge ?? undefined,
       codeChallengeMethod: 'S256',
       client: getAppClient(),
-      user: { id: row.userId, sessionId: randomUUID() } satisfies GrantUser,
+      user: {
+        id: row.userId,
+        sessionId: randomUUID(),
+        passwordHash: row.passwordHash,
+      } satisfies CodeGrantUser,
     };
   },
 
@@ -79,7 +107,7 @@ export const oauthModel: OAuth2Server.AuthorizationCodeModel & OAuth2Server.Refr
         id: session.userId,
         sessionId: session.id,
         usedRefreshToken: refreshToken,
-      } satisfies GrantUser,
+      } satisfies RefreshGrantUser,
     };
   },
 
@@ -90,13 +118,8 @@ export const oauthModel: OAuth2Server.AuthorizationCodeModel & OAuth2Server.Refr
     issueAccessToken(user.id, user.sessionId),
 
   async saveToken(token: OAuth2Server.Token & { refreshToken: string }, client, user: GrantUser) {
-    if (!user.usedRefreshToken) {
-      await createSession(user.sessionId, user.id, token.refreshToken);
-    } else if (
-      !(await rotateRefreshToken(user.sessionId, user.usedRefreshToken, token.refreshToken))
-    ) {
-      throw new OAuth2Server.InvalidGrantError('Invalid grant: refresh token is invalid');
-    }
+    if ('usedRefreshToken' in user) await saveRefreshGrant(user, token.refreshToken);
+    else await saveCodeGrant(user, token.refreshToken);
     return { ...token, client, user };
   },
 

@@ -23,6 +23,16 @@ export async function createUser(email: string, password: string): Promise<User 
   return user;
 }
 
+/** Waits for a reset that is in progress, since the row lock conflicts with its update. */
+export async function isPasswordUnchanged({
+  id,
+  passwordHash,
+}: Pick<User, 'id' | 'passwordHash'>): Promise<boolean> {
+  const { database } = getServices();
+  const [current] = await database.select().from(users).where(eq(users.id, id)).for('share');
+  return current?.passwordHash === passwordHash;
+}
+
 export async function deleteUser(userId: string): Promise<void> {
   const { database } = getServices();
   await database.delete(users).where(eq(users.id, userId));

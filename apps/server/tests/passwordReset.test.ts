@@ -1,10 +1,14 @@
+import { eq, sql } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
-import { passwordResets } from '../db/schema';
+import { runTransaction } from '../db/client';
+import { passwordResets, users } from '../db/schema';
 import { startTestServer } from '../dev/testServer';
 import { buildUrl, FORM_PATHS } from '../http/pages';
 import {
   createAccount,
+  exchangeCode,
   generateEmail,
+  requestCode,
   requestRefresh,
   requestResetToken,
   submitSignIn,
@@ -25,6 +29,23 @@ async function createAccountWithResetToken() {
   return { ...account, token: await requestResetToken(server, account.email) };
 }
 
+async function countBlockedQueries() {
+  const { rowCount } = await server.database.execute(sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`);
+  return rowCount;
+}
+
+/** Commits the change only once the request is waiting for it. */
+async function sendDuringPasswordChange(email: string, sendRequest: () => Promise<Response>) {
+  const { pendingResponse } = await runTransaction(server.database, async (transaction) => {
+    await transaction.update(users).set({ passwordHash: 'changed' }).where(eq(users.email, email));
+    const pendingResponse = sendRequest();
+    await expect.poll(countBlockedQueries).toBe(1);
+    return { pendingResponse };
+  });
+  return pendingResponse;
+}
+
 test('accepts the new password after a reset', async () => {
   const { email, token } = await createAccountWithResetToken();
   await submitReset(token);
@@ -37,6 +58,19 @@ test('refuses the old password after a reset', async () => {
   const { email, token } = await createAccountWithResetToken();
   await submitReset(token);
   expect(getRedirectParameter(await submitSignIn(server, email), 'error')).toBe('wrongCredentials');
+});
+
+test('refuses the old password in a sign-in that overlaps the reset', async () => {
+  const { email } = await createAccount(server);
+  const response = await sendDuringPasswordChange(email, () => submitSignIn(server, email));
+  expect(getRedirectParameter(response, 'error')).toBe('wrongCredentials');
+});
+
+test('refuses a code exchange that overlaps the reset', async () => {
+  const email = generateEmail();
+  const code = await requestCode(server, email);
+  const response = await sendDuringPasswordChange(email, () => exchangeCode(server, code));
+  expect(await describeRefusal(response)).toBe('400 invalid_grant');
 });
 
 test('ends existing sessions', async () => {

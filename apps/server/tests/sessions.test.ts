@@ -118,11 +118,21 @@ describe('revocation', () => {
   });
 });
 
-test('deleteExpiredRows deletes an expired session and keeps a current one', async () => {
-  const [expired, current] = [await createAccount(server), await createAccount(server)];
-  await expireSessions(expired.userId);
-  await deleteExpiredRows(server.database);
-  const userIds = (await server.database.select().from(sessions)).map(({ userId }) => userId);
-  expect(userIds).toContain(current.userId);
-  expect(userIds).not.toContain(expired.userId);
+describe('deleteExpiredRows', () => {
+  function countSessions(userId: string) {
+    return server.database.$count(sessions, eq(sessions.userId, userId));
+  }
+
+  test('deletes an expired session', async () => {
+    const { userId } = await createAccount(server);
+    await expireSessions(userId);
+    await deleteExpiredRows(server.database);
+    expect(await countSessions(userId)).toBe(0);
+  });
+
+  test('keeps a current session', async () => {
+    const { userId } = await createAccount(server);
+    await deleteExpiredRows(server.database);
+    expect(await countSessions(userId)).toBe(1);
+  });
 });
