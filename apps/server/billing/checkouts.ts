@@ -12,7 +12,7 @@ import { ApiError } from '../http/apiError';
 import { getServices } from '../runtime/services';
 import { grantsAccess, selectCurrentPurchase } from './entitlement';
 import { getPlan } from './plans';
-import { requestPaymentPage } from './provider';
+import { assertProviderConfigured, requestPaymentPage } from './provider';
 import { findPurchase, listPurchases } from './purchases';
 import { assertListedReturnUri } from './returnUri';
 
@@ -32,6 +32,7 @@ export async function createCheckout(
   { planId, returnUri, theme }: CheckoutRequest,
 ): Promise<CheckoutResponse> {
   assertListedReturnUri(returnUri);
+  assertProviderConfigured();
   await assertCanBuy(userId, planId);
   if (!(await consumeAttempt('checkoutByUser', userId))) {
     throw new ApiError('rate_limited', 'Too many checkouts; retry later');

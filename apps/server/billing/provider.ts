@@ -15,17 +15,24 @@ export function getProviderConfig(): { url: string; secret: string } {
   return { url, secret };
 }
 
+export function assertProviderConfigured(): void {
+  getProviderConfig();
+}
+
 function reportProviderFailure({ type, purchaseId }: ProviderCommand, reason: string): ApiError {
   getServices().logger.error({ type, purchaseId, reason }, 'Payment provider command failed');
   return new ApiError('provider_failed', `The payment provider did not complete "${type}"`);
 }
 
-async function sendCommand(command: ProviderCommand): Promise<Response> {
+/** Returns the reply's body. It is always read, since an unread body holds its connection. */
+async function sendCommand(command: ProviderCommand): Promise<string> {
   const { url, secret } = getProviderConfig();
-  const response = await postSignedMessage(url, secret, command).catch((error: unknown) => {
+  const throwProviderFailure = (error: unknown): never => {
     throw reportProviderFailure(command, describeError(error).reason);
-  });
-  if (response.ok) return response;
+  };
+  const response = await postSignedMessage(url, secret, command).catch(throwProviderFailure);
+  const body = await response.text().catch(throwProviderFailure);
+  if (response.ok) return body;
   if (command.type === 'checkout' && response.status === 409) {
     throw new ApiError('payment_pending', 'An earlier payment awaits confirmation');
   }
@@ -34,9 +41,9 @@ async function sendCommand(command: ProviderCommand): Promise<Response> {
 
 /** Returns the URL of the provider's payment page. */
 export async function requestPaymentPage(command: CheckoutCommand): Promise<string> {
-  const response = await sendCommand(command);
+  const body = await sendCommand(command);
   try {
-    return providerCheckoutResponseSchema.parse(await response.json()).url;
+    return providerCheckoutResponseSchema.parse(JSON.parse(body)).url;
   } catch {
     throw reportProviderFailure(command, 'The response has no valid url');
   }

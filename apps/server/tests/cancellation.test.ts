@@ -15,6 +15,20 @@ beforeEach(async () => {
   account = await createAccount(server);
 });
 
+/** Returns the purchase's event without delivering it. */
+async function chargeLifetimePlan() {
+  const { checkoutId } = await openCheckout(server, account, 'lifetime');
+  provider.chargeCheckout(checkoutId);
+  return provider.purchases.get(checkoutId)!;
+}
+
+test('a cancel command does not restore a refunded subscription', async () => {
+  const purchaseId = await buyPlan(server, account, 'monthly');
+  await provider.refundPurchase(purchaseId);
+  await provider.handleCommand({ type: 'cancel', purchaseId });
+  expect(await getEntitlement(server, account)).toMatchObject({ plan: 'none' });
+});
+
 describe('buying lifetime with a subscription', () => {
   test('cancels the subscription at the provider', async () => {
     const subscriptionId = await buyPlan(server, account, 'monthly');
@@ -31,13 +45,18 @@ describe('buying lifetime with a subscription', () => {
     });
   });
 
+  test('answers the event with 502 when the cancellation fails', async () => {
+    await buyPlan(server, account, 'monthly');
+    const event = await chargeLifetimePlan();
+    provider.isUnavailable = true;
+    expect(await describeRefusal(await sendEvent(server, event))).toBe('502 provider_failed');
+  });
+
   test('retries a failed cancellation when the event is redelivered', async () => {
     const subscriptionId = await buyPlan(server, account, 'monthly');
-    const { checkoutId } = await openCheckout(server, account, 'lifetime');
-    provider.chargeCheckout(checkoutId);
-    const event = provider.purchases.get(checkoutId)!;
+    const event = await chargeLifetimePlan();
     provider.isUnavailable = true;
-    expect((await sendEvent(server, event)).status).toBe(502);
+    await sendEvent(server, event);
 
     provider.isUnavailable = false;
     await sendEvent(server, event);
@@ -66,10 +85,16 @@ describe('account deletion', () => {
     expect(provider.purchases.get(subscriptionId)?.status).toBe('cancelled');
   });
 
-  test('keeps the account when the cancellation fails', async () => {
+  test('answers 502 when the cancellation fails', async () => {
     await buyPlan(server, account, 'yearly');
     provider.isUnavailable = true;
     expect(await describeRefusal(await deleteAccount(server, account))).toBe('502 provider_failed');
+  });
+
+  test('keeps the account when the cancellation fails', async () => {
+    await buyPlan(server, account, 'yearly');
+    provider.isUnavailable = true;
+    await deleteAccount(server, account);
     expect(await getEntitlement(server, account)).toMatchObject({ status: 'active' });
   });
 

@@ -1,5 +1,7 @@
 import { API_PATHS, getCheckoutPath } from '@hardhat-ready/api-contract';
+import { eq } from 'drizzle-orm';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { purchases } from '../db/schema';
 import { startTestServer } from '../dev/testServer';
 import { createAccount, type Account } from './support/accounts';
 import {
@@ -159,5 +161,10 @@ describe('with no provider', async () => {
     expect(await describeRefusal(await requestCheckout(instance, account, 'monthly'))).toBe(
       '503 purchases_unavailable',
     );
+  });
+
+  test('stores no purchase for a refused checkout', async () => {
+    await requestCheckout(instance, account, 'monthly');
+    expect(await server.database.$count(purchases, eq(purchases.userId, account.userId))).toBe(0);
   });
 });

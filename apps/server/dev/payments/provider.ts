@@ -29,7 +29,9 @@ export class PaymentProviderStandIn {
   async handleCommand(command: ProviderCommand): Promise<number> {
     if (this.isUnavailable) return 503;
     if (command.type === 'checkout') return this.openCheckout(command);
-    if (!this.purchases.has(command.purchaseId)) return 404;
+    const purchase = this.purchases.get(command.purchaseId);
+    if (!purchase) return 404;
+    if (purchase.status === 'expired' || purchase.status === 'refunded') return 200;
     await this.updatePurchase(command.purchaseId, {
       status: command.type === 'cancel' ? 'cancelled' : 'active',
     });
