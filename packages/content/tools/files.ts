@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -5,10 +6,17 @@ import { fileURLToPath } from 'node:url';
 export const PACKAGE_DIRECTORY = path.resolve(path.dirname(fileURLToPath(import.meta.url)), '..');
 export const DATA_DIRECTORY = path.join(PACKAGE_DIRECTORY, 'data');
 
+/** Removes a leading BOM. Throws for another encoding, whose letters would become U+FFFD. */
+export function readUtf8File(filePath: string): string {
+  const bytes = fs.readFileSync(filePath);
+  if (!isUtf8(bytes)) throw new Error(`${filePath} is not UTF-8; save it in that encoding`);
+  return new TextDecoder().decode(bytes);
+}
+
 /** Does not validate `Value`. Returns `fallback`, when given, if `filePath` does not exist. */
 export function readJson<Value>(filePath: string, fallback?: Value): Value {
   if (fallback !== undefined && !fs.existsSync(filePath)) return fallback;
-  const text = fs.readFileSync(filePath, 'utf8').replace(/^\uFEFF/, '');
+  const text = readUtf8File(filePath);
   try {
     return JSON.parse(text) as Value;
   } catch (cause) {

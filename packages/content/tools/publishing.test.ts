@@ -22,8 +22,13 @@ it('posts the pack to /packs with the bearer token', async () => {
 
 it('lists the faults of a 422 response', async () => {
   const faults = [{ itemId: 'q-1', field: 'imageRef', message: 'Unknown imageRef "x"' }];
-  stubFetch(Response.json({ faults }, { status: 422 }));
+  stubFetch(Response.json({ message: 'The pack has 1 fault(s)', faults }, { status: 422 }));
   await expect(publishPack(request)).rejects.toThrow('422:\nq-1 (imageRef): Unknown imageRef "x"');
+});
+
+it('shows the message of a refusal without faults', async () => {
+  stubFetch(Response.json({ error: 'version_conflict', message: 'Too old' }, { status: 409 }));
+  await expect(publishPack(request)).rejects.toThrow('409:\nToo old');
 });
 
 it('shows a response body that is not JSON', async () => {

@@ -2,7 +2,10 @@ import { z } from 'zod';
 import { formatFault } from './faults';
 
 const refusalSchema = z.object({
-  faults: z.array(z.object({ itemId: z.string(), field: z.string(), message: z.string() })).min(1),
+  message: z.string(),
+  faults: z
+    .array(z.object({ itemId: z.string(), field: z.string(), message: z.string() }))
+    .optional(),
 });
 
 interface PublishRequest {
@@ -37,6 +40,7 @@ async function readRefusal(response: Response): Promise<string> {
     .clone()
     .json()
     .catch(() => undefined);
-  const refusal = refusalSchema.safeParse(body);
-  return refusal.success ? refusal.data.faults.map(formatFault).join('\n') : response.text();
+  const refusal = refusalSchema.safeParse(body).data;
+  if (!refusal) return response.text();
+  return refusal.faults?.map(formatFault).join('\n') ?? refusal.message;
 }
