@@ -46,6 +46,11 @@ describe('a question pack', () => {
     expect(findPackFaults(pack, baseline)).toMatchObject([{ itemId: 'q-1', field }]);
   });
 
+  it('reports an option removed from a published question', () => {
+    const pack = createQuestionPack([createQuestion({ options: ['Yes', 'No'] })]);
+    expect(findPackFaults(pack, baseline)).toMatchObject([{ itemId: 'q-1', field: 'options' }]);
+  });
+
   it('reports a case study of 2 questions', () => {
     const pack = createQuestionPack(createQuestionBank().slice(0, -1));
     expect(findPackFaults(pack, baseline)).toMatchObject([{ itemId: 'cs-31' }]);

@@ -35,6 +35,7 @@ function findQuestionPackFaults(pack: QuestionPack, baseline: PackBaseline): Pac
     ...findDuplicateIdFaults(mockExams),
     ...findRemovedIdFaults(questions, baseline.questionIds),
     ...findRemovedIdFaults(mockExams, baseline.mockExamIds),
+    ...findRemovedOptionFaults(questions, baseline.questions),
     ...findReferenceFaults(questions, 'imageRef', baseline.imageIds),
     ...findReferenceFaults(questions, 'chapterId', baseline.chapterIds),
     ...findCaseStudyFaults(questions),
@@ -55,9 +56,7 @@ function findTranslationPackFaults(
   baseline: PackBaseline,
 ): PackFault[] {
   const faults = findDuplicateIdFaults(items);
-  const optionCountById = new Map(
-    baseline.questions.map(({ id, options }) => [id, options.length]),
-  );
+  const optionCountById = countOptionsById(baseline.questions);
   for (const item of items) {
     for (const [field, value] of Object.entries(pickTextFields(item))) {
       const expectsArray = ARRAY_FIELDS.includes(field);
@@ -73,6 +72,24 @@ function findTranslationPackFaults(
     }
   }
   return faults;
+}
+
+function countOptionsById(questions: Question[]): Map<string, number> {
+  return new Map(questions.map(({ id, options }) => [id, options.length]));
+}
+
+function findRemovedOptionFaults(
+  questions: Question[],
+  publishedQuestions: Question[],
+): PackFault[] {
+  const publishedCountById = countOptionsById(publishedQuestions);
+  return questions
+    .filter(({ id, options }) => options.length < (publishedCountById.get(id) ?? 0))
+    .map(({ id }) => ({
+      itemId: id,
+      field: 'options',
+      message: `Expected at least ${publishedCountById.get(id)} options; stored answers refer to their indexes`,
+    }));
 }
 
 function findRemovedIdFaults(items: { id: string }[], publishedIds: string[]): PackFault[] {
