@@ -1,4 +1,4 @@
-import type { Attempt, AttemptMode } from './attempt';
+import { countAnswered, type Attempt, type AttemptMode } from './attempt';
 import type { GameId, GameRun } from './gameRun';
 import { applyAnswers, type QuestionStats } from './questionStats';
 import { extendStreak, type Streak } from './streak';
@@ -128,5 +128,7 @@ export function isAttemptRecorded(summary: HistorySummary, attempt: Attempt): bo
 /** Returns `summary` with the answers and XP of the practice in progress added. */
 export function includePractice(summary: HistorySummary, practice: Attempt | null): HistorySummary {
   if (!practice || isAttemptRecorded(summary, practice)) return summary;
+  // Returning the same object spares the screen that starts a practice a re-render.
+  if (countAnswered(practice) === 0) return summary;
   return applyAttempt(summary, practice);
 }

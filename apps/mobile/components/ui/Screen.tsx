@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
+import { memo, useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   FlatList,
   ScrollView,
   StyleSheet,
   View,
   type FlatListProps,
+  type ListRenderItemInfo,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -67,11 +68,26 @@ export function Screen({ scrollRef, contentKey, children, ...props }: ScreenProp
   );
 }
 
+const ROW_BATCH_SIZE = 4;
+/** In screen heights. */
+const RENDER_WINDOW_SIZE = 5;
+
+function ListItem<Item>({
+  renderItem,
+  ...itemInfo
+}: ListRenderItemInfo<Item> & Pick<FlatListProps<Item>, 'renderItem'>): ReactNode {
+  return renderItem?.(itemInfo);
+}
+
+/** FlatList calls `renderItem` for every mounted row each time that it renders a batch. */
+const MemoizedListItem = memo(ListItem) as typeof ListItem;
+
 type ListScreenProps<Item> = Omit<ScreenFrameProps, 'children'> & FlatListProps<Item>;
 
 export function ListScreen<Item>({
   header,
   footer,
+  renderItem,
   ...listProps
 }: ListScreenProps<Item>): ReactElement {
   const contentStyle = useContentStyle(Boolean(footer));
@@ -80,6 +96,9 @@ export function ListScreen<Item>({
       <FlatList
         contentContainerStyle={contentStyle}
         keyboardShouldPersistTaps="handled"
+        maxToRenderPerBatch={ROW_BATCH_SIZE}
+        windowSize={RENDER_WINDOW_SIZE}
+        renderItem={(itemInfo) => <MemoizedListItem {...itemInfo} renderItem={renderItem} />}
         {...listProps}
       />
     </ScreenFrame>

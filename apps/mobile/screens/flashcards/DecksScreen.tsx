@@ -12,6 +12,9 @@ import { useProgress } from '@/hooks/useProgress';
 import type { ScreenProps } from '@/navigation/routes';
 import { DeckRow } from './DeckRow';
 
+/** Enough to fill a screen. */
+const INITIAL_DECK_COUNT = 6;
+
 export function DecksScreen({ navigation }: ScreenProps<'Decks'>): ReactElement {
   const library = useLibrary();
   const isPremium = useIsPremium();
@@ -31,6 +34,7 @@ export function DecksScreen({ navigation }: ScreenProps<'Decks'>): ReactElement 
     <ListScreen
       header={<Header title="Flashcards" />}
       data={isLearningOnly ? rows.filter(({ counts }) => counts.learning > 0) : rows}
+      initialNumToRender={INITIAL_DECK_COUNT}
       keyExtractor={({ deckId }) => String(deckId)}
       renderItem={({ item }) => (
         <DeckRow

@@ -13,7 +13,7 @@ import { ReadingCard } from './ReadingCard';
 import { TopicChapters } from './TopicChapters';
 
 /** Enough to fill a screen. Each topic that is rendered loads its chapters' text. */
-const INITIAL_TOPIC_COUNT = 3;
+const INITIAL_TOPIC_COUNT = 2;
 
 export function GuideScreen(): ReactElement {
   const navigation = useNavigation();
@@ -42,8 +42,7 @@ export function GuideScreen(): ReactElement {
         <TopicChapters topic={item} readChapterIds={progress.readChapterIds} />
       )}
       initialNumToRender={INITIAL_TOPIC_COUNT}
-      maxToRenderPerBatch={INITIAL_TOPIC_COUNT}
-      windowSize={5}
+      maxToRenderPerBatch={1}
       ListHeaderComponent={listHeader}
     />
   );

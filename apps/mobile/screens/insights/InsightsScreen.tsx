@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { TabHeader } from '@/components/TabHeader';
 import { Button } from '@/components/ui/Button';
+import { Deferred } from '@/components/ui/Deferred';
 import { Notice } from '@/components/ui/Notice';
 import { ListScreen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -21,8 +22,10 @@ export function InsightsScreen(): ReactElement {
     <Column>
       <ReadinessCard />
       <MockStatsCard />
-      <LowestTopicsCard />
-      <StreakCalendarCard />
+      <Deferred>
+        <LowestTopicsCard />
+        <StreakCalendarCard />
+      </Deferred>
       {results.length > 0 && <SectionTitle>Past mocks</SectionTitle>}
     </Column>
   );

@@ -21,7 +21,10 @@ const FILTER_CHOICES = [
 ];
 
 /** Each sign parses an SVG when it mounts, so rows are mounted a few at a time. */
-const ROW_BATCH_SIZE = 5;
+const INITIAL_ROW_COUNT = 5;
+const ROW_BATCH_SIZE = 2;
+/** In screen heights. */
+const RENDER_WINDOW_SIZE = 5;
 
 function splitIntoRows(signs: readonly Sign[], columnCount: number): Sign[][] {
   return Array.from({ length: Math.ceil(signs.length / columnCount) }, (_, rowIndex) =>
@@ -61,8 +64,9 @@ export function SignLibraryScreen(): ReactElement {
       <SectionList
         sections={sections}
         contentContainerStyle={contentStyle}
-        initialNumToRender={ROW_BATCH_SIZE}
+        initialNumToRender={INITIAL_ROW_COUNT}
         maxToRenderPerBatch={ROW_BATCH_SIZE}
+        windowSize={RENDER_WINDOW_SIZE}
         stickySectionHeadersEnabled={false}
         keyExtractor={(row) => row.map(({ id }) => id).join()}
         renderItem={renderRow}
