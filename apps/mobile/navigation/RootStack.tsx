@@ -34,6 +34,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 /** The iOS back swipe would compete with these screens' own swipes. */
 const SWIPE_SCREEN_OPTIONS = { gestureEnabled: false };
 
+/** `getComponent` defers the evaluation of a screen's modules until the screen is opened. */
 export function RootStack(): ReactElement {
   const isOnboarded = useStoreState('settings', (state) => state.settings.hasCompletedOnboarding);
   return (
@@ -41,42 +42,46 @@ export function RootStack(): ReactElement {
       {isOnboarded ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="PracticeSetup" component={PracticeSetupScreen} />
-          <Stack.Screen name="PracticeQuestion" component={PracticeQuestionScreen} />
-          <Stack.Screen name="PracticeResult" component={PracticeResultScreen} />
-          <Stack.Screen name="FlaggedQuestions" component={FlaggedQuestionsScreen} />
-          <Stack.Screen name="MockRun" component={MockRunScreen} />
-          <Stack.Screen name="MockResult" component={MockResultScreen} />
-          <Stack.Screen name="ReviewAnswers" component={ReviewAnswersScreen} />
-          <Stack.Screen name="Chapter" component={ChapterScreen} />
-          <Stack.Screen name="Highlights" component={HighlightsScreen} />
-          <Stack.Screen name="Decks" component={DecksScreen} />
+          <Stack.Screen name="PracticeSetup" getComponent={() => PracticeSetupScreen} />
+          <Stack.Screen name="PracticeQuestion" getComponent={() => PracticeQuestionScreen} />
+          <Stack.Screen name="PracticeResult" getComponent={() => PracticeResultScreen} />
+          <Stack.Screen name="FlaggedQuestions" getComponent={() => FlaggedQuestionsScreen} />
+          <Stack.Screen name="MockRun" getComponent={() => MockRunScreen} />
+          <Stack.Screen name="MockResult" getComponent={() => MockResultScreen} />
+          <Stack.Screen name="ReviewAnswers" getComponent={() => ReviewAnswersScreen} />
+          <Stack.Screen name="Chapter" getComponent={() => ChapterScreen} />
+          <Stack.Screen name="Highlights" getComponent={() => HighlightsScreen} />
+          <Stack.Screen name="Decks" getComponent={() => DecksScreen} />
           <Stack.Screen
             name="Flashcards"
-            component={FlashcardsScreen}
+            getComponent={() => FlashcardsScreen}
             options={SWIPE_SCREEN_OPTIONS}
           />
-          <Stack.Screen name="Games" component={GamesScreen} />
-          <Stack.Screen name="Game" component={GameScreen} options={SWIPE_SCREEN_OPTIONS} />
-          <Stack.Screen name="Search" component={SearchScreen} />
-          <Stack.Screen name="QuestionAnswer" component={QuestionAnswerScreen} />
-          <Stack.Screen name="SignLibrary" component={SignLibraryScreen} />
-          <Stack.Screen name="TestDay" component={TestDayScreen} />
-          <Stack.Screen name="Settings" component={SettingsScreen} />
-          <Stack.Screen name="Account" component={AccountScreen} />
-          <Stack.Screen name="About" component={AboutScreen} />
-          <Stack.Screen name="OfficialSources" component={OfficialSourcesScreen} />
-          <Stack.Screen name="WebPage" component={WebPageScreen} />
+          <Stack.Screen name="Games" getComponent={() => GamesScreen} />
+          <Stack.Screen
+            name="Game"
+            getComponent={() => GameScreen}
+            options={SWIPE_SCREEN_OPTIONS}
+          />
+          <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+          <Stack.Screen name="QuestionAnswer" getComponent={() => QuestionAnswerScreen} />
+          <Stack.Screen name="SignLibrary" getComponent={() => SignLibraryScreen} />
+          <Stack.Screen name="TestDay" getComponent={() => TestDayScreen} />
+          <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+          <Stack.Screen name="Account" getComponent={() => AccountScreen} />
+          <Stack.Screen name="About" getComponent={() => AboutScreen} />
+          <Stack.Screen name="OfficialSources" getComponent={() => OfficialSourcesScreen} />
+          <Stack.Screen name="WebPage" getComponent={() => WebPageScreen} />
           <Stack.Screen
             name="Paywall"
-            component={PaywallScreen}
+            getComponent={() => PaywallScreen}
             options={{ animation: 'slide_from_bottom' }}
           />
         </>
       ) : (
-        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
       )}
-      <Stack.Screen name="StudyLanguage" component={StudyLanguageScreen} />
+      <Stack.Screen name="StudyLanguage" getComponent={() => StudyLanguageScreen} />
     </Stack.Navigator>
   );
 }

@@ -72,12 +72,12 @@ export function TabNavigator(): ReactElement {
       />
       <Tabs.Screen
         name="Practice"
-        component={TopicListScreen}
+        getComponent={() => TopicListScreen}
         options={createTabOptions('Practice', AcademicCapIcon, SolidAcademicCapIcon)}
       />
       <Tabs.Screen
         name="Mocks"
-        component={MockListScreen}
+        getComponent={() => MockListScreen}
         options={createTabOptions(
           'Mocks',
           ClipboardDocumentCheckIcon,
@@ -86,12 +86,12 @@ export function TabNavigator(): ReactElement {
       />
       <Tabs.Screen
         name="Guide"
-        component={GuideScreen}
+        getComponent={() => GuideScreen}
         options={createTabOptions('Guide', BookOpenIcon, SolidBookOpenIcon)}
       />
       <Tabs.Screen
         name="Insights"
-        component={InsightsScreen}
+        getComponent={() => InsightsScreen}
         options={createTabOptions('Insights', ChartBarIcon, SolidChartBarIcon)}
       />
     </Tabs.Navigator>
