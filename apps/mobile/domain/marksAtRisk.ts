@@ -29,6 +29,36 @@ function getUnstudiedRate(firstAnswerRate: number, review: ReviewState): number 
   return firstAnswerRate + FIRST_ANSWER_WEIGHT * (ownRate - firstAnswerRate);
 }
 
+/** The questions that have the same `isFirstCorrect` and `outcomes` as `review`. */
+interface OutcomePattern {
+  review: ReviewState;
+  questionCount: number;
+  unstudiedRateSum: number;
+}
+
+/** Few patterns occur, so tallying them takes about as long for any length of history. */
+function groupByOutcomes(
+  questions: readonly QuestionSummary[],
+  stats: QuestionStats,
+  getFirstAnswerRate: ErrorRateFunction,
+): OutcomePattern[] {
+  const firstCorrectPatterns = new Map<string, OutcomePattern>();
+  const firstWrongPatterns = new Map<string, OutcomePattern>();
+  for (const question of questions) {
+    const review = stats[question.id]?.review;
+    if (!review) continue;
+    const patterns = review.isFirstCorrect ? firstCorrectPatterns : firstWrongPatterns;
+    let pattern = patterns.get(review.outcomes);
+    if (!pattern) {
+      pattern = { review, questionCount: 0, unstudiedRateSum: 0 };
+      patterns.set(review.outcomes, pattern);
+    }
+    pattern.questionCount += 1;
+    pattern.unstudiedRateSum += getUnstudiedRate(getFirstAnswerRate(question), review);
+  }
+  return [...firstCorrectPatterns.values(), ...firstWrongPatterns.values()];
+}
+
 /** Compares the errors in each group's spaced reviews with those expected without study. */
 function tallyReviews(
   questions: readonly QuestionSummary[],
@@ -41,14 +71,12 @@ function tallyReviews(
     learned: { observed: 0, expected: 0 },
     missed: { observed: 0, expected: 0 },
   };
-  for (const question of questions) {
-    const review = stats[question.id]?.review;
-    if (!review) continue;
-    const unstudiedRate = getUnstudiedRate(getFirstAnswerRate(question), review);
+  for (const pattern of groupByOutcomes(questions, stats, getFirstAnswerRate)) {
+    const { review, questionCount, unstudiedRateSum } = pattern;
     for (let index = 1; index < review.outcomes.length; index++) {
       const tally = tallies[getReviewGroup(review, index - 1)];
-      tally.expected += unstudiedRate;
-      if (review.outcomes[index] === WRONG_OUTCOME) tally.observed += 1;
+      tally.expected += unstudiedRateSum;
+      if (review.outcomes[index] === WRONG_OUTCOME) tally.observed += questionCount;
     }
   }
   return tallies;
