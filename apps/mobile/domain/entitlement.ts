@@ -1,6 +1,6 @@
 import { DAY_MS } from './time';
 
-export const OFFLINE_TRUST_DAYS = 7;
+const OFFLINE_TRUST_DAYS = 7;
 const OFFLINE_NOTICE_START_DAYS = 5;
 /** How far the clock may be set back before `lastCheckedAt`, so that a correction locks nothing. */
 const CLOCK_TOLERANCE_DAYS = 1;
@@ -79,4 +79,9 @@ export function getDaysUntilCheck(entitlement: StoredEntitlement, now: number): 
 /** Applies to topics, mock exams and chapters. */
 export function isUnlocked(item: { isFree: boolean }, isPremium: boolean): boolean {
   return item.isFree || isPremium;
+}
+
+/** True for a plan that has not ended, even if it is waiting for a check. */
+export function isPlanOwned(planState: PlanState): boolean {
+  return planState !== 'free' && planState !== 'expired';
 }

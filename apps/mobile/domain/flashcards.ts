@@ -39,7 +39,7 @@ function interleaveTopics(library: ContentLibrary): string[] {
 }
 
 /** Newest first. */
-function getWrongQuestionIds(library: ContentLibrary, stats: QuestionStats): string[] {
+export function getWrongQuestionIds(library: ContentLibrary, stats: QuestionStats): string[] {
   return Object.entries(stats)
     .filter(([id, stat]) => isLatestAnswerWrong(stat) && library.hasQuestion(id))
     .sort(([, first], [, second]) => second.lastAnsweredAt - first.lastAnsweredAt)
@@ -76,11 +76,7 @@ export function getDeckTitle(deckId: DeckId, library: ContentLibrary): string {
   return library.getTopic(deckId).name;
 }
 
-export function filterByBox(
-  questionIds: readonly string[],
-  marks: CardMarks,
-  box: CardBox,
-): string[] {
+function filterByBox(questionIds: readonly string[], marks: CardMarks, box: CardBox): string[] {
   return questionIds.filter((id) => marks[id]?.box === box);
 }
 
@@ -92,7 +88,7 @@ export function countBoxes(questionIds: readonly string[], marks: CardMarks): Bo
 }
 
 /** Puts unmarked cards first, then the least recently marked, so a long deck resumes. */
-export function sortByMarkTime(questionIds: readonly string[], marks: CardMarks): string[] {
+function sortByMarkTime(questionIds: readonly string[], marks: CardMarks): string[] {
   return questionIds
     .map((id) => ({ id, updatedAt: marks[id]?.updatedAt ?? 0 }))
     .sort((first, second) => first.updatedAt - second.updatedAt)

@@ -19,7 +19,8 @@ export function formatCount(count: number, noun: string): string {
 
 /** Formats 0.794 as "79%". */
 export function formatPercent(fraction: number): string {
-  return `${Math.round(fraction * 100)}%`;
+  // 0.575 * 100 is 57.49999999999999, so the product is rounded to 6 decimals first.
+  return `${Math.round(Number((fraction * 100).toFixed(6)))}%`;
 }
 
 /** Formats as "Tue 19 Jan". */

@@ -11,7 +11,7 @@ import type { QuestionStats } from './questionStats';
 import { shuffleItems, type RandomFunction } from './random';
 
 export const FRESH_MOCK_TITLE = 'Fresh mock';
-/** Keeps the paper broad when the least seen questions are all in a few topics. */
+/** Keeps the mock broad when the least seen questions are all in a few topics. */
 const MAX_TOPIC_QUESTION_COUNT = 4;
 
 /** Sorts groups of questions by their answer count, breaking ties at random. */

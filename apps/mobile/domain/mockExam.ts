@@ -8,6 +8,10 @@ export const MOCK_DURATION_SEC = 2700;
 export const MOCK_PASS_MARK = 45;
 export const MOCK_PASS_SHARE = MOCK_PASS_MARK / MOCK_QUESTION_COUNT;
 
+export function isPassingScore(score: number): boolean {
+  return score >= MOCK_PASS_MARK;
+}
+
 export interface MockTimer {
   deadlineAt: number;
   /** The latest clock reading. An earlier reading means that the clock was set back. */
@@ -38,7 +42,7 @@ export function finishMockAttempt(
     state,
     submittedAt: Math.min(timer.observedAt, timer.deadlineAt),
     durationSec: MOCK_DURATION_SEC - getRemainingSeconds(timer),
-    passed: state === 'abandoned' ? null : attempt.score >= MOCK_PASS_MARK,
+    passed: state === 'abandoned' ? null : isPassingScore(attempt.score),
   };
 }
 

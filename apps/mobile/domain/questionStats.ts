@@ -9,7 +9,7 @@ import {
 } from './reviewState';
 
 export const WEAK_ACCURACY_LIMIT = 0.8;
-export const WEAK_TOPIC_MIN_ANSWER_COUNT = 10;
+export const WEAK_TOPIC_MIN_QUESTION_COUNT = 10;
 
 export interface QuestionStat {
   seen: number;
@@ -103,6 +103,6 @@ export function getTopicProgress(
   const isWeak =
     accuracy !== null &&
     accuracy < WEAK_ACCURACY_LIMIT &&
-    answerCount >= WEAK_TOPIC_MIN_ANSWER_COUNT;
+    seenCount >= WEAK_TOPIC_MIN_QUESTION_COUNT;
   return { questionCount: topicQuestions.length, seenCount, answerCount, accuracy, isWeak };
 }

@@ -6,7 +6,7 @@ import type { QuestionStats } from './questionStats';
 export const MIN_EVIDENCE_QUESTION_COUNT = 50;
 export const MIN_EVIDENCE_TOPIC_COUNT = 3;
 /** A topic is covered once this many of its questions have been answered. */
-export const COVERED_TOPIC_QUESTION_COUNT = 5;
+const COVERED_TOPIC_QUESTION_COUNT = 5;
 const READY_PASS_PROBABILITY = 0.8;
 const LARGEST_RISK_COUNT = 3;
 const MIN_REPORTED_LOST_MARKS = 0.2;
@@ -67,7 +67,7 @@ function getTopicRisks(
   return Object.values(risks).sort((first, second) => second.lostMarks - first.lostMarks);
 }
 
-/** Adds three variances: the draw of one paper, the sample of answers and the sample of topics. */
+/** Adds three variances: the draw of one mock, the sample of answers and the sample of topics. */
 function getScoreDeviation({ seenCount, topicRisks }: Evidence, errorRate: number): number {
   const answerVariance = errorRate * (1 - errorRate);
   // 0 when the answers are spread evenly over the topics, and near 1 when they are all in one.

@@ -2,7 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { addLocalDays, type LocalDate } from './time';
 
 /** iOS keeps at most 64 pending notifications. */
-export const REMINDER_DAY_COUNT = 30;
+const REMINDER_DAY_COUNT = 30;
 
 interface ReminderSchedule {
   /** Local time as HH:mm. */

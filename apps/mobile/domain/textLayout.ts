@@ -1,3 +1,5 @@
+import type { Point } from './point';
+
 /** A laid-out line, as `onTextLayout` reports it. The lines' texts join to form the paragraph. */
 export interface TextLine {
   text: string;
@@ -5,11 +7,6 @@ export interface TextLine {
   y: number;
   width: number;
   height: number;
-}
-
-export interface Point {
-  x: number;
-  y: number;
 }
 
 /** Advance widths of Inter Regular in em, by character class. */

@@ -1,7 +1,7 @@
 import type { Attempt } from './attempt';
 
-export const PRACTICE_ANSWER_XP = 10;
-export const MOCK_PASS_XP = 100;
+const PRACTICE_ANSWER_XP = 10;
+const MOCK_PASS_XP = 100;
 export const MAX_GAME_XP = 50;
 
 export function getAttemptXp(attempt: Attempt): number {

@@ -3,7 +3,7 @@ import type { AttemptSetup } from '@/domain/attempt';
 import { assembleFreshMock } from '@/domain/freshMock';
 import { useLibrary } from './useLibrary';
 
-/** The returned function assembles a new paper on each call. */
+/** The returned function assembles a new mock on each call. */
 export function useAssembleFreshMock(): () => AttemptSetup {
   const { random } = useServices();
   const { progress } = useStores();

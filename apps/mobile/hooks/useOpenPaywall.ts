@@ -5,5 +5,5 @@ export type PaywallDestination = NonNullable<ReactNavigation.RootParamList['Payw
 /** The returned function opens the Paywall, which goes on to `next` once premium is on. */
 export function useOpenPaywall(): (next?: PaywallDestination) => void {
   const navigation = useNavigation();
-  return (next) => navigation.navigate('Paywall', { next });
+  return (next) => navigation.navigate('Paywall', { next }, { pop: true });
 }

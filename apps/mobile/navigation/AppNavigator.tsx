@@ -34,7 +34,7 @@ export function AppNavigator(): ReactElement {
 
   // A mock can expire on any screen, or before launch.
   const showMockResult = useCallback((): void => {
-    const { unseenResultNumber: sequenceNumber, markResultSeen } = mock.getState();
+    const { unseenSequenceNumber: sequenceNumber, markResultSeen } = mock.getState();
     if (sequenceNumber === null || !navigationRef.isReady()) return;
     markResultSeen();
     const isRunShown = navigationRef.getCurrentRoute()?.name === 'MockRun';

@@ -1,31 +1,40 @@
 import { z } from 'zod';
 import type { Attempt } from '@/domain/attempt';
 import type { MockTimer } from '@/domain/mockExam';
+import { timestampSchema } from './serialization';
 import type { StorageKey } from './storageKey';
 
-export const attemptSchema: z.ZodType<Attempt> = z.object({
-  id: z.string(),
-  mode: z.enum(['practice', 'mock']),
-  title: z.string(),
-  mockExamId: z.string().nullable(),
-  topicId: z.int().nullable(),
-  startedAt: z.number(),
-  submittedAt: z.number().nullable(),
-  durationSec: z.number(),
-  score: z.int(),
-  total: z.int(),
-  passed: z.boolean().nullable(),
-  state: z.enum(['inProgress', 'submitted', 'expired', 'abandoned']),
-  answers: z.array(
-    z.object({
-      questionId: z.string(),
-      chosenIndex: z.int().nullable(),
-      correct: z.boolean(),
-      flagged: z.boolean(),
-      answeredAt: z.number().nullable(),
-    }),
-  ),
-});
+export const attemptSchema: z.ZodType<Attempt> = z
+  .object({
+    id: z.string(),
+    mode: z.enum(['practice', 'mock']),
+    title: z.string(),
+    mockExamId: z.string().nullable(),
+    topicId: z.int().nullable(),
+    startedAt: timestampSchema,
+    submittedAt: timestampSchema.nullable(),
+    durationSec: z.number().min(0),
+    score: z.int(),
+    total: z.int(),
+    passed: z.boolean().nullable(),
+    state: z.enum(['inProgress', 'submitted', 'expired', 'abandoned']),
+    answers: z.array(
+      z.object({
+        questionId: z.string(),
+        chosenIndex: z.int().nullable(),
+        correct: z.boolean(),
+        flagged: z.boolean(),
+        answeredAt: timestampSchema.nullable(),
+      }),
+    ),
+  })
+  .refine(
+    ({ score, total, answers }) =>
+      total > 0 &&
+      total === answers.length &&
+      score === answers.filter(({ correct }) => correct).length,
+    'score and total must match answers',
+  );
 
 export interface PracticeSession {
   attempt: Attempt;

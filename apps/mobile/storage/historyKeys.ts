@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { GAME_IDS } from '@/domain/gameRun';
 import type { HistoryRecord, HistorySummary } from '@/domain/history';
+import { MAX_GAME_XP } from '@/domain/xp';
 import { attemptSchema } from './attemptKeys';
 import { questionStatsSchema } from './questionStatsSchema';
 import type { StorageKey } from './storageKey';
@@ -13,7 +14,7 @@ export const historyRecordSchema: z.ZodType<HistoryRecord> = z.discriminatedUnio
       id: z.string(),
       gameId: z.enum(GAME_IDS),
       score: z.int(),
-      xpEarned: z.int(),
+      xpEarned: z.int().min(0).max(MAX_GAME_XP),
       playedAt: z.number(),
     }),
   }),

@@ -7,7 +7,7 @@ import {
 } from '@/domain/history';
 import { getRecordKey, historyRecordSchema, SUMMARY_KEY } from './historyKeys';
 import { PORTABLE_KEYS } from './portableKeys';
-import { STORAGE_FORMAT_VERSION } from './serialization';
+import { STORAGE_FORMAT_VERSION, timestampSchema } from './serialization';
 import type { StorageEntry } from './storageKey';
 
 export const MAX_PROGRESS_FILE_MEGABYTES = 25;
@@ -16,7 +16,7 @@ const RECORDS_PER_TASK = 20;
 
 const headerSchema = z.object({ type: z.literal(FILE_TYPE), formatVersion: z.int().min(1) });
 const bodySchema = z.object({
-  exportedAt: z.int().min(0).max(Date.UTC(9999, 0)),
+  exportedAt: timestampSchema,
   records: z.array(z.unknown()),
   values: z.record(z.string(), z.unknown()),
 });

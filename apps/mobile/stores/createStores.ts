@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { HistorySummary } from '@/domain/history';
 import type { Services } from '@/services/Services';
 import { AppStorage } from '@/storage/AppStorage';
+import type { PracticeSession } from '@/storage/attemptKeys';
 import type { StorageEntry } from '@/storage/storageKey';
 import { createAccountStore, type AccountState } from './accountStore';
 import { createCardStore, type CardState } from './cardStore';
@@ -76,6 +77,21 @@ export function createStores(services: Services): Stores {
   const packs = createPackStore(context, { settings, content, mock });
   const account = createAccountStore(context, entitlement);
 
+  /** The questions that a pack added are gone once that pack is unreadable. */
+  function closeUnavailableAttempts(): void {
+    const { hasQuestion } = content.getState().library;
+    function isUnavailable(session: PracticeSession | null): boolean {
+      return session?.attempt.answers.some(({ questionId }) => !hasQuestion(questionId)) ?? false;
+    }
+    if (isUnavailable(practice.getState().session)) practice.getState().finish();
+    if (isUnavailable(mock.getState().session)) mock.getState().abandon();
+  }
+
+  content.subscribe((state, previous) => {
+    const isLoaded = status.getState().loadState === 'ready';
+    if (isLoaded && state.library !== previous.library) closeUnavailableAttempts();
+  });
+
   async function loadDeviceStores(): Promise<void> {
     await loadStores(settings, entitlement, account);
   }
@@ -92,6 +108,7 @@ export function createStores(services: Services): Stores {
         await Promise.all([loadDeviceStores(), loadProgressStores()]);
         await loadStores(packs);
       });
+      closeUnavailableAttempts();
       mock.getState().updateTimer();
       status.setState({ loadState: 'ready' });
     } catch {

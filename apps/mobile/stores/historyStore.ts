@@ -84,9 +84,10 @@ export function createHistoryStore({ services, storage }: StoreContext): StoreAp
 
       async readMockResultsBefore(sequenceNumber) {
         const results: MockResult[] = [];
-        for (let number = sequenceNumber - 1; number > 0; number--) {
-          const attempt = await get().readAttempt(number);
-          if (attempt && isScoredMock(attempt)) results.push(createMockResult(attempt, number));
+        for (let recordNumber = sequenceNumber - 1; recordNumber > 0; recordNumber--) {
+          const attempt = await get().readAttempt(recordNumber);
+          if (attempt && isScoredMock(attempt))
+            results.push(createMockResult(attempt, recordNumber));
           if (results.length === RECENT_MOCK_LIMIT) break;
         }
         return results;

@@ -18,7 +18,7 @@ const TIMER_SAVE_INTERVAL_MS = 10_000;
 export interface MockState extends Loadable {
   session: MockSession | null;
   /** The record of a submitted or expired mock whose result has not been shown. */
-  unseenResultNumber: number | null;
+  unseenSequenceNumber: number | null;
   /** Ignored while a mock is in progress. */
   start(setup: AttemptSetup): void;
   /** Reads the clock, and finishes the mock as expired when no time is left. */
@@ -50,7 +50,7 @@ export function createMockStore(context: AttemptContext): StoreApi<MockState> {
       const attempt = finishMockAttempt(flaggedAttempt, session.timer, state);
       const sequenceNumber = history.getState().recordAttempt(attempt);
       saveSession(null);
-      if (state !== 'abandoned') set({ unseenResultNumber: sequenceNumber });
+      if (state !== 'abandoned') set({ unseenSequenceNumber: sequenceNumber });
     }
 
     /** Returns the session with its timer advanced, or null when there is none or it expired. */
@@ -65,12 +65,12 @@ export function createMockStore(context: AttemptContext): StoreApi<MockState> {
 
     return {
       session: null,
-      unseenResultNumber: null,
+      unseenSequenceNumber: null,
 
       async load() {
         const session = await storage.read(MOCK_SESSION_KEY);
         const isOpen = session && !isAttemptRecorded(history.getState().summary, session.attempt);
-        set({ session: isOpen ? session : null, unseenResultNumber: null });
+        set({ session: isOpen ? session : null, unseenSequenceNumber: null });
       },
 
       start(setup) {
@@ -104,7 +104,9 @@ export function createMockStore(context: AttemptContext): StoreApi<MockState> {
 
       submit() {
         const session = advanceSession();
-        if (session) finishSession(session, 'submitted');
+        if (!session) return;
+        history.getState().recordActivity();
+        finishSession(session, 'submitted');
       },
 
       abandon() {
@@ -112,7 +114,7 @@ export function createMockStore(context: AttemptContext): StoreApi<MockState> {
         if (session) finishSession(session, 'abandoned');
       },
 
-      markResultSeen: () => set({ unseenResultNumber: null }),
+      markResultSeen: () => set({ unseenSequenceNumber: null }),
     };
   });
 }

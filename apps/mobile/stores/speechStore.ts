@@ -3,7 +3,7 @@ import { selectVoice, type SpeechPart, type SpeechVoice } from '@/domain/speech'
 import type { SettingsState } from './settingsStore';
 import type { StoreContext } from './storeContext';
 
-export const VOICE_QUERY_TIMEOUT_MS = 3000;
+const VOICE_QUERY_TIMEOUT_MS = 3000;
 
 export type SpeechFailure = { reason: 'noVoice'; languageCode: string } | { reason: 'engine' };
 

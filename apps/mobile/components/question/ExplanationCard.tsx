@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { isUnlocked } from '@/domain/entitlement';
+import { getAnswerText } from '@/domain/questionText';
 import { ENGLISH_LANGUAGE_CODE } from '@/domain/settings';
 import type { SpeechPart } from '@/domain/speech';
 import { useIsPremium } from '@/hooks/useIsPremium';
@@ -27,7 +28,7 @@ function getVerdict(
   if (chosenIndex === question.correctIndex) return { verdict: 'That’s right.' };
   return {
     verdict: `${chosenIndex === null ? 'Not answered.' : 'Not quite.'} The answer is:`,
-    answer: question.options[question.correctIndex],
+    answer: getAnswerText(question),
   };
 }
 

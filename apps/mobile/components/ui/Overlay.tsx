@@ -1,5 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useDoubleTapDetector } from '@/contexts/DoubleTapContext';
 import { useTheme } from '@/contexts/ThemeContext';
 
 interface OverlayProps {
@@ -13,6 +15,10 @@ interface OverlayProps {
 /** A modal layer that closes on a tap outside `children` and on Android's back button. */
 export function Overlay({ label, onClose, style, children }: OverlayProps): ReactElement {
   const { colors } = useTheme();
+  const isDoubleTap = useDoubleTapDetector();
+  const navigation = useContext(NavigationContext);
+  // An expired mock's result can open over any screen, and a Modal would stay above it.
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
   return (
     <Modal
       transparent
@@ -25,7 +31,9 @@ export function Overlay({ label, onClose, style, children }: OverlayProps): Reac
         <Pressable
           role="button"
           aria-label="Dismiss"
-          onPress={onClose}
+          onPress={(event) => {
+            if (!isDoubleTap(event)) onClose();
+          }}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         />
         {children}

@@ -7,18 +7,11 @@ import { TouchableCard } from './Card';
 interface RadioCardProps {
   label: string;
   isSelected: boolean;
-  isDisabled?: boolean;
   onSelect(): void;
   children: ReactNode;
 }
 
-export function RadioCard({
-  label,
-  isSelected,
-  isDisabled = false,
-  onSelect,
-  children,
-}: RadioCardProps): ReactElement {
+export function RadioCard({ label, isSelected, onSelect, children }: RadioCardProps): ReactElement {
   const { colors } = useTheme();
   const selectedStyle = { backgroundColor: colors.primarySurface, borderColor: colors.primary };
   const markerStyle = isSelected
@@ -29,7 +22,6 @@ export function RadioCard({
       role="radio"
       label={label}
       aria-checked={isSelected}
-      disabled={isDisabled}
       onPress={onSelect}
       style={[styles.card, isSelected && selectedStyle]}
     >

@@ -8,6 +8,7 @@ import {
   type Round,
   type RoundSetup,
 } from './round';
+import type { Point } from '../point';
 
 const SCENES_PER_ROUND = 2;
 const ADVICE_OPTION_COUNT = 3;
@@ -21,11 +22,6 @@ export const WRONG_TAP_PENALTY = 25;
 export const MAX_MISTAKES_PER_SCENE = 4;
 
 /** In the scene's viewBox units. */
-export interface Point {
-  x: number;
-  y: number;
-}
-
 export interface SceneSearch {
   scene: Scene;
   hazards: Hazard[];

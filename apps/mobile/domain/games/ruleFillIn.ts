@@ -78,7 +78,9 @@ export function findNextBlank(round: FillInRound, text: string): number | undefi
 /** A null `tile` empties the blank. */
 export function setBlank(round: FillInRound, blankIndex: number, tile: number | null): FillInRound {
   if (round.isRevealed || (tile !== null && round.blankTiles.includes(tile))) return round;
-  const blankTiles = round.blankTiles.map((held, index) => (index === blankIndex ? tile : held));
+  const blankTiles = round.blankTiles.map((currentTile, index) =>
+    index === blankIndex ? tile : currentTile,
+  );
   return { ...round, blankTiles };
 }
 

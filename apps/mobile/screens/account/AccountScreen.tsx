@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useStores } from '@/contexts/AppContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { isPlanOwned } from '@/domain/entitlement';
 import { useOpenPaywall } from '@/hooks/useOpenPaywall';
 import { usePlanState } from '@/hooks/usePlanState';
 import { useStoreState } from '@/hooks/useStoreState';
@@ -29,7 +30,7 @@ export function AccountScreen(): ReactElement {
   const planState = usePlanState();
   const { runningAction, runAction } = useSingleAction();
   const [sheet, setSheet] = useState<'signOut' | 'delete' | null>(null);
-  const hasPlan = planState !== 'free' && planState !== 'expired';
+  const hasPlan = isPlanOwned(planState);
 
   async function openSignInPage(): Promise<void> {
     const result = await signIn(theme);
@@ -101,7 +102,7 @@ export function AccountScreen(): ReactElement {
           title="Delete your account?"
           message={
             hasPlan
-              ? 'You lose Premium on every phone, with no refund, and any subscription is cancelled. Your progress stays on this phone. This can’t be undone.'
+              ? 'Your purchases are deleted with no refund and can’t be restored, and any subscription is cancelled. Your progress stays on this phone. This can’t be undone.'
               : 'We delete your email and password. Your progress stays on this phone. This can’t be undone.'
           }
           confirmTitle="Yes, delete it"

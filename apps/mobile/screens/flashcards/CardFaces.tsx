@@ -1,6 +1,6 @@
 import type { Question } from '@hardhat-ready/content';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import CheckCircleIcon from 'react-native-heroicons/solid/CheckCircleIcon';
 import { ContentPicture } from '@/components/ContentPicture';
 import { RuleCitation } from '@/components/RuleCitation';
@@ -12,6 +12,7 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { getAnswerText } from '@/domain/questionText';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 
 interface CardFaceProps {
   /** In the language to display. */
@@ -20,11 +21,9 @@ interface CardFaceProps {
 
 /** A longer stem, such as a case study, is set smaller to fit on the card. */
 const LONG_STEM_LENGTH = 110;
-/** In a shorter window the topic watermark would sit behind the stem. */
-const TALL_WINDOW_HEIGHT = 720;
 
 export function CardFront({ question }: CardFaceProps): ReactElement {
-  const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const isTallWindow = useIsTallWindow();
   const hasSpareSpace =
     isTallWindow && !question.imageRef && question.stem.length <= LONG_STEM_LENGTH;
   return (

@@ -13,6 +13,8 @@ import {
   createSprintRound,
   type SprintRound,
 } from '@/domain/games/trueFalseSprint';
+import { getAnswerText } from '@/domain/questionText';
+import { filterSigns } from '@/domain/signs';
 import { HazardSpotBoard } from './hazardSpot/HazardSpotBoard';
 import { QuickFireBoard } from './quickFire/QuickFireBoard';
 import type { GameDefinition } from './round/gameDefinition';
@@ -26,7 +28,7 @@ export const SIGN_MATCH: GameDefinition<SignMatchRound> = {
   id: 'signMatch',
   Board: SignMatchBoard,
   createRound(setup) {
-    const signs = setup.content.loadImages().filter((image) => image.kind === 'sign');
+    const signs = filterSigns(setup.content.loadImages());
     return createSignMatchRound(signs, setup);
   },
   describeMisses: (round, translate) =>
@@ -108,7 +110,7 @@ export const QUICK_FIRE: GameDefinition<QuickFireRound> = {
     round.missedQuestions.map(translate).map((question) => ({
       id: question.id,
       title: question.stem,
-      answer: question.options[question.correctIndex],
+      answer: getAnswerText(question),
       reason: question.explanation,
       ruleCitation: question.ruleCitation,
     })),

@@ -79,7 +79,7 @@ export function ChapterReader({
       <IconButton
         icon={BookmarkIcon}
         label="Highlights"
-        onPress={() => navigation.navigate('Highlights')}
+        onPress={() => navigation.navigate('Highlights', undefined, { pop: true })}
       />
     </>
   );

@@ -1,7 +1,8 @@
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { findSentence, type Sentence } from '@/domain/guide';
 import { getWordRange, type TextRange } from '@/domain/sentences';
-import { getOffsetAtPoint, type Point } from '@/domain/textLayout';
+import type { Point } from '@/domain/point';
+import { getOffsetAtPoint } from '@/domain/textLayout';
 import { playTapHaptic } from '@/services/feedback';
 import type { ReaderLayout } from './ReaderLayout';
 

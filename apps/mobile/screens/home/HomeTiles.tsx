@@ -8,9 +8,10 @@ import ClipboardDocumentCheckIcon from 'react-native-heroicons/outline/Clipboard
 import PuzzlePieceIcon from 'react-native-heroicons/outline/PuzzlePieceIcon';
 import RectangleStackIcon from 'react-native-heroicons/outline/RectangleStackIcon';
 import { SPACING } from '@/constants/theme';
+import { getWrongQuestionIds } from '@/domain/flashcards';
 import { formatCount } from '@/domain/format';
 import { MOCK_DURATION_SEC } from '@/domain/mockExam';
-import { getTopicProgress, isLatestAnswerWrong } from '@/domain/questionStats';
+import { getTopicProgress } from '@/domain/questionStats';
 import { useLibrary } from '@/hooks/useLibrary';
 import { useProgress } from '@/hooks/useProgress';
 import { HomeTile } from './HomeTile';
@@ -19,7 +20,7 @@ export function HomeTiles(): ReactElement {
   const navigation = useNavigation();
   const library = useLibrary();
   const { questionStats } = useProgress();
-  const wrongCount = Object.values(questionStats).filter(isLatestAnswerWrong).length;
+  const wrongCount = getWrongQuestionIds(library, questionStats).length;
   const weakTopicCount = library.topics.filter(
     ({ id }) => getTopicProgress(library.getTopicQuestions(id), questionStats).isWeak,
   ).length;

@@ -4,7 +4,7 @@ import { getPassText, PassBadge } from '@/components/PassBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatShortDate } from '@/domain/format';
 import type { MockResult } from '@/domain/history';
-import { MOCK_PASS_MARK } from '@/domain/mockExam';
+import { isPassingScore } from '@/domain/mockExam';
 
 export const PastMockRow = memo(function PastMockRow({
   result: { sequenceNumber, title, score, total, finishedAt },
@@ -12,7 +12,7 @@ export const PastMockRow = memo(function PastMockRow({
   result: MockResult;
 }): ReactElement {
   const navigation = useNavigation();
-  const isPassed = score >= MOCK_PASS_MARK;
+  const isPassed = isPassingScore(score);
   return (
     <ListRow
       title={`${score} out of ${total}`}

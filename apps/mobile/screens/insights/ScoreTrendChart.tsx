@@ -5,7 +5,7 @@ import Svg, { Circle, Line, Polygon, Polyline, Text as SvgText } from 'react-nat
 import { FONTS } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { getScoreTicks } from '@/domain/insights';
-import { MOCK_PASS_MARK } from '@/domain/mockExam';
+import { isPassingScore, MOCK_PASS_MARK } from '@/domain/mockExam';
 
 const HEIGHT = 150;
 const AXIS_WIDTH = 26;
@@ -89,7 +89,7 @@ export function ScoreTrendChart({ scores }: { scores: readonly number[] }): Reac
               cy={getY(score)}
               r={scores.length > MAX_LARGE_POINT_COUNT ? 3 : 4.5}
               fill={colors.surface}
-              stroke={score >= MOCK_PASS_MARK ? colors.success : colors.primary}
+              stroke={isPassingScore(score) ? colors.success : colors.primary}
               strokeWidth={2.5}
             />
           ))}

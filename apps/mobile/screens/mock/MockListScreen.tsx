@@ -1,5 +1,6 @@
 import type { MockExam } from '@hardhat-ready/content';
-import { useState, type ReactElement } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
 import ClipboardDocumentCheckIcon from 'react-native-heroicons/outline/ClipboardDocumentCheckIcon';
 import SparklesIcon from 'react-native-heroicons/outline/SparklesIcon';
 import { getPassText, PassBadge } from '@/components/PassBadge';
@@ -12,7 +13,7 @@ import { Column } from '@/components/ui/Stack';
 import type { AttemptSetup } from '@/domain/attempt';
 import { isUnlocked } from '@/domain/entitlement';
 import { FRESH_MOCK_TITLE } from '@/domain/freshMock';
-import { MOCK_PASS_MARK } from '@/domain/mockExam';
+import { isPassingScore } from '@/domain/mockExam';
 import { useAssembleFreshMock } from '@/hooks/useAssembleFreshMock';
 import { useIsPremium } from '@/hooks/useIsPremium';
 import { useLibrary } from '@/hooks/useLibrary';
@@ -20,18 +21,35 @@ import { useOpenPaywall } from '@/hooks/useOpenPaywall';
 import { useProgress } from '@/hooks/useProgress';
 import { StartMockSheet } from './StartMockSheet';
 
+/** Enough to fill the screen below the list's header. */
+const INITIAL_EXAM_COUNT = 5;
+
+type MockSelection = AttemptSetup & { isFree: boolean };
+
 export function MockListScreen(): ReactElement {
   const { mockExams } = useLibrary();
   const { bestMockScores } = useProgress();
   const isPremium = useIsPremium();
   const openPaywall = useOpenPaywall();
   const assembleFreshMock = useAssembleFreshMock();
-  const [setup, setSetup] = useState<AttemptSetup | null>(null);
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const [selection, setSelection] = useState<MockSelection | null>(null);
+
+  // A locked selection waits behind the Paywall, and is dropped if the user does not buy.
+  useEffect(() => {
+    if (!isPremium) return navigation.addListener('focus', () => setSelection(null));
+  }, [navigation, isPremium]);
+
+  function selectMock(mock: MockSelection): void {
+    setSelection(mock);
+    if (!isUnlocked(mock, isPremium)) openPaywall();
+  }
 
   function renderExam({ item: exam }: { item: MockExam }): ReactElement {
     const bestScore = bestMockScores[exam.id];
     const isTaken = bestScore !== undefined;
-    const isPassed = isTaken && bestScore >= MOCK_PASS_MARK;
+    const isPassed = isTaken && isPassingScore(bestScore);
     const isLocked = !isUnlocked(exam, isPremium);
     return (
       <ListRow
@@ -41,7 +59,7 @@ export function MockListScreen(): ReactElement {
         status={isTaken ? getPassText(isPassed) : undefined}
         accessory={isTaken && <PassBadge isPassed={isPassed} />}
         isLocked={isLocked}
-        onPress={() => (isLocked ? openPaywall() : setSetup({ ...exam, mockExamId: exam.id }))}
+        onPress={() => selectMock({ ...exam, mockExamId: exam.id })}
       />
     );
   }
@@ -51,6 +69,7 @@ export function MockListScreen(): ReactElement {
       <ListScreen
         header={<TabHeader title="Mock exams" />}
         data={mockExams}
+        initialNumToRender={INITIAL_EXAM_COUNT}
         renderItem={renderExam}
         ListHeaderComponent={
           <Column>
@@ -62,12 +81,14 @@ export function MockListScreen(): ReactElement {
               title={FRESH_MOCK_TITLE}
               subtitle="Questions you’ve seen least"
               isLocked={!isPremium}
-              onPress={() => (isPremium ? setSetup(assembleFreshMock()) : openPaywall())}
+              onPress={() => selectMock({ ...assembleFreshMock(), isFree: false })}
             />
           </Column>
         }
       />
-      {setup && <StartMockSheet setup={setup} onClose={() => setSetup(null)} />}
+      {selection && isFocused && isUnlocked(selection, isPremium) && (
+        <StartMockSheet setup={selection} onClose={() => setSelection(null)} />
+      )}
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { useStores } from '@/contexts/AppContext';
-import type { PlanId } from '@/domain/entitlement';
+import { isPlanOwned, type PlanId } from '@/domain/entitlement';
 import { usePlanState } from '@/hooks/usePlanState';
 import { useStoreState } from '@/hooks/useStoreState';
 import type { ScreenProps } from '@/navigation/routes';
@@ -23,7 +23,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   const plansRequest = usePlans();
   const [chosenPlanId, setChosenPlanId] = useState<PlanId>('lifetime');
   const [isCheckoutOpen, setIsCheckoutOpen] = useState(false);
-  const hasPlan = planState !== 'free' && planState !== 'expired';
+  const hasPlan = isPlanOwned(planState);
   const planId = hasPlan ? 'lifetime' : chosenPlanId;
   const plan = plansRequest.plans.find(({ id }) => id === planId);
   const { runningAction, result, startAction, dismissResult } = usePaywallActions(planId, () =>
@@ -57,7 +57,11 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
       variant="link"
       size="small"
       isBusy={runningAction === 'manage'}
-      onPress={() => (isSignedIn ? startAction('manage') : navigation.navigate('Account'))}
+      onPress={() =>
+        isSignedIn
+          ? startAction('manage')
+          : navigation.navigate('Account', undefined, { pop: true })
+      }
     />
   );
 

@@ -6,7 +6,12 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListScreen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
-import { getTopicProgress } from '@/domain/questionStats';
+import { formatPercent } from '@/domain/format';
+import {
+  getTopicProgress,
+  WEAK_ACCURACY_LIMIT,
+  WEAK_TOPIC_MIN_QUESTION_COUNT,
+} from '@/domain/questionStats';
 import { useFocusedStoreState } from '@/hooks/useFocusedStoreState';
 import { useLibrary } from '@/hooks/useLibrary';
 import { useProgress } from '@/hooks/useProgress';
@@ -19,7 +24,10 @@ export function TopicListScreen(): ReactElement {
   const navigation = useNavigation();
   const library = useLibrary();
   const { questionStats } = useProgress();
-  const flagCount = useFocusedStoreState('flags', (state) => state.questionIds.length);
+  const flagCount = useFocusedStoreState(
+    'flags',
+    (state) => state.questionIds.filter(library.hasQuestion).length,
+  );
   const [filter, setFilter] = useState<TopicFilter>('all');
 
   const rows = library.topics.map((topic) => ({
@@ -57,7 +65,7 @@ export function TopicListScreen(): ReactElement {
           icon={CheckBadgeIcon}
           tone="success"
           title="No weak areas"
-          message="A topic shows here if you get under 80% right after 10 answers."
+          message={`A topic shows here if you get under ${formatPercent(WEAK_ACCURACY_LIMIT)} right after ${WEAK_TOPIC_MIN_QUESTION_COUNT} questions.`}
           action={{ title: 'See all topics', onPress: () => setFilter('all') }}
         />
       }

@@ -4,12 +4,9 @@ import { StyleSheet } from 'react-native';
 import CheckBadgeIcon from 'react-native-heroicons/outline/CheckBadgeIcon';
 import { EnglishToggle } from '@/components/EnglishToggle';
 import { FinishedAttemptLoader } from '@/components/FinishedAttemptLoader';
-import { ExplanationCard } from '@/components/question/ExplanationCard';
 import { FlagButton } from '@/components/question/FlagButton';
 import { PreviousButton } from '@/components/question/PreviousButton';
-import { QuestionCard } from '@/components/question/QuestionCard';
 import { QuestionProgress } from '@/components/question/QuestionProgress';
-import { QuestionTopicRow } from '@/components/question/QuestionTopicRow';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -18,15 +15,14 @@ import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import type { Attempt } from '@/domain/attempt';
 import { useLibrary } from '@/hooks/useLibrary';
-import { useTranslate } from '@/hooks/useTranslate';
 import type { ScreenProps } from '@/navigation/routes';
+import { ReviewedAnswer } from './ReviewedAnswer';
 
 type ReviewFilter = 'all' | 'wrong';
 
 function AnswerReview({ attempt }: { attempt: Attempt }): ReactElement {
   const navigation = useNavigation();
   const library = useLibrary();
-  const translate = useTranslate();
   const [filter, setFilter] = useState<ReviewFilter>('all');
   const [answerIndex, setAnswerIndex] = useState(0);
 
@@ -67,12 +63,11 @@ function AnswerReview({ attempt }: { attempt: Attempt }): ReactElement {
     );
   }
 
-  const question = translate(library.getQuestion(answer.questionId));
   const isLastAnswer = answerIndex === answers.length - 1;
   const actions = (
     <>
       <EnglishToggle />
-      <FlagButton questionId={question.id} />
+      <FlagButton questionId={answer.questionId} />
     </>
   );
   const header = (
@@ -94,16 +89,9 @@ function AnswerReview({ attempt }: { attempt: Attempt }): ReactElement {
     </Row>
   );
   return (
-    <Screen header={header} footer={footer} contentKey={question.id}>
+    <Screen header={header} footer={footer} contentKey={answer.questionId}>
       {filterChips}
-      <QuestionTopicRow question={question} shuffleSeed={attempt.id} />
-      <QuestionCard
-        question={question}
-        shuffleSeed={attempt.id}
-        chosenIndex={answer.chosenIndex}
-        isRevealed
-      />
-      <ExplanationCard question={question} chosenIndex={answer.chosenIndex} />
+      <ReviewedAnswer attemptId={attempt.id} answer={answer} />
     </Screen>
   );
 }

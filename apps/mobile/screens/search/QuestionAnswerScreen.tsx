@@ -1,16 +1,15 @@
 import type { Question } from '@hardhat-ready/content';
 import type { ReactElement } from 'react';
 import BookOpenIcon from 'react-native-heroicons/outline/BookOpenIcon';
-import LockClosedIcon from 'react-native-heroicons/outline/LockClosedIcon';
 import { EnglishToggle } from '@/components/EnglishToggle';
 import { FlagButton } from '@/components/question/FlagButton';
+import { LockedAnswer } from '@/components/question/LockedAnswer';
 import { QuestionCard } from '@/components/question/QuestionCard';
 import { ReadAloudButton } from '@/components/ReadAloudButton';
 import { RuleCitation } from '@/components/RuleCitation';
 import { TopicBadge } from '@/components/TopicBadge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -20,7 +19,6 @@ import { getAnswerText } from '@/domain/questionText';
 import { useIsPremium } from '@/hooks/useIsPremium';
 import { useLibrary } from '@/hooks/useLibrary';
 import { useOpenChapter } from '@/hooks/useOpenChapter';
-import { useOpenPaywall } from '@/hooks/useOpenPaywall';
 import { useOpenTopic } from '@/hooks/useOpenTopic';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useTranslatedItem } from '@/hooks/useTranslatedItem';
@@ -70,18 +68,12 @@ function UnlockedQuestion({ englishQuestion }: { englishQuestion: Question }): R
 export function QuestionAnswerScreen({ route }: ScreenProps<'QuestionAnswer'>): ReactElement {
   const library = useLibrary();
   const isPremium = useIsPremium();
-  const openPaywall = useOpenPaywall();
   const question = library.getQuestion(route.params.questionId);
   const topic = library.getTopic(question.topicId);
   if (isUnlocked(topic, isPremium)) return <UnlockedQuestion englishQuestion={question} />;
   return (
     <Screen header={<Header title="Answer" />}>
-      <EmptyState
-        icon={LockClosedIcon}
-        title="This answer is locked"
-        message={`${topic.name} is part of Premium.`}
-        action={{ title: 'Unlock with Premium', onPress: () => openPaywall() }}
-      />
+      <LockedAnswer topicId={topic.id} />
     </Screen>
   );
 }

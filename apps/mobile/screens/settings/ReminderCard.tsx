@@ -21,15 +21,15 @@ export function ReminderCard(): ReactElement {
   const [isBlocked, setIsBlocked] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  // The permission can be withdrawn in the phone's settings at any time.
+  // The permission can be changed in the phone's settings at any time.
   useEffect(() => {
-    if (!isReminderOn) return;
+    if (!isReminderOn && !isBlocked) return;
     function checkPermission(): void {
       void reminders.hasPermission().then((isGranted) => setIsBlocked(!isGranted));
     }
     checkPermission();
     return lifecycle.subscribe(checkPermission);
-  }, [reminders, lifecycle, isReminderOn]);
+  }, [reminders, lifecycle, isReminderOn, isBlocked]);
 
   async function switchReminder(isOn: boolean): Promise<void> {
     const isGranted = isOn && (await reminders.requestPermission());

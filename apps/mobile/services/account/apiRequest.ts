@@ -8,7 +8,7 @@ const FAILURES: Partial<Record<ErrorCode, BillingFailure>> = {
 };
 
 /** An error reply from the server. `code` is undefined when a proxy replied in its place. */
-export class ApiError extends BillingError {
+class ApiError extends BillingError {
   constructor(readonly code: ErrorCode | undefined) {
     super((code && FAILURES[code]) ?? 'unexpected');
   }

@@ -25,7 +25,7 @@ export function getPackName({ code, version }: PackId, stage: PackStage): string
 }
 
 /** Lowest version first. A directory that has its marker is listed once, as `installed`. */
-export function listStoredPacks(files: FileStore): StoredPack[] {
+function listStoredPacks(files: FileStore): StoredPack[] {
   const names = files.listNames();
   return names
     .flatMap((name) => {

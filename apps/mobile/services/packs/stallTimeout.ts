@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@/domain/time';
 import { PackError } from './PackError';
 
-export const STALL_TIMEOUT_MS = 30 * SECOND_MS;
+const STALL_TIMEOUT_MS = 30 * SECOND_MS;
 
 /**
  * Runs `request` until it settles, `signal` aborts, or `STALL_TIMEOUT_MS` passes with no call to

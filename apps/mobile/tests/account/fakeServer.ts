@@ -15,7 +15,7 @@ export function createErrorReply(error, status) {
   return createReply({ error, message: 'From the fake server' }, status);
 }
 
-export function hangForever() {
+export function createPendingPromise() {
   return new Promise(() => {});
 }
 

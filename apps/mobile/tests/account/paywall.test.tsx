@@ -13,7 +13,7 @@ import {
   createReply,
   createServerDevice,
   getCheckoutRedirect,
-  hangForever,
+  createPendingPromise,
   LIFETIME,
 } from './fakeServer';
 
@@ -178,7 +178,7 @@ test('opens the locked topic when the foreground event precedes the browser resu
 });
 
 test('a purchase paid just before a kill shows on the next launch', async () => {
-  const app = await buyOnServer(hangForever);
+  const app = await buyOnServer(createPendingPromise);
   app.server.entitlement = LIFETIME;
 
   await restartApp(app);

@@ -5,7 +5,7 @@ import {
   createReply,
   createServerDevice,
   getCheckoutRedirect,
-  hangForever,
+  createPendingPromise,
   LIFETIME,
   NO_PLAN,
 } from './fakeServer';
@@ -18,7 +18,7 @@ test.each([
   ['a proxy error page', () => createReply(undefined, 502), 'unexpected'],
   ['a malformed reply', () => createReply({ plan: 'none' }), 'unexpected'],
   ['a lost connection', () => Promise.reject(new TypeError('Network request failed')), 'offline'],
-  ['15 s with no reply', hangForever, 'timeout'],
+  ['15 s with no reply', createPendingPromise, 'timeout'],
 ])('%s leaves the stored entitlement unchanged', async (_, handleRequest, failure) => {
   const app = await launchApp();
   app.server.entitlement = LIFETIME;
@@ -39,7 +39,7 @@ test.each([
 
 test('a request is still open after 14,999 ms', async () => {
   const app = await launchApp();
-  app.server.routes['GET /billing/entitlement'] = hangForever;
+  app.server.routes['GET /billing/entitlement'] = createPendingPromise;
 
   void getState(app).restore();
   await jest.advanceTimersByTimeAsync(14_999);

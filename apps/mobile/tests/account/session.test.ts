@@ -5,7 +5,7 @@ import {
   createReply,
   createServerDevice,
   EMAIL,
-  hangForever,
+  createPendingPromise,
   LIFETIME,
 } from './fakeServer';
 
@@ -110,7 +110,7 @@ describe('after a 401', () => {
   test.each([
     ['a server error', () => createReply({ error: 'server_error' }, 500)],
     ['a lost connection', () => Promise.reject(new TypeError('Network request failed'))],
-    ['a timeout', hangForever],
+    ['a timeout', createPendingPromise],
   ])('%s during the refresh keeps the tokens', async (_, handleRequest) => {
     const app = await launchWithStaleToken();
     app.server.routes['POST /oauth/token'] = handleRequest;
@@ -142,7 +142,7 @@ test('signing out revokes the refresh token', async () => {
 
 test('signing out removes the session and the entitlement when the server does not answer', async () => {
   const app = await launchLifetimeOwner();
-  app.server.routes['POST /oauth/revoke'] = hangForever;
+  app.server.routes['POST /oauth/revoke'] = createPendingPromise;
 
   await app.stores.account.getState().signOut();
 

@@ -82,3 +82,12 @@ test('the best score stays after a lower one', async () => {
   completeFreeMock(stores, 40);
   expect(stores.progress.getState().bestMockScores).toEqual({ 'mock-01': 47 });
 });
+
+test('a submission after midnight counts for the new day', async () => {
+  jest.setSystemTime(new Date('2027-01-10T23:50Z'));
+  const { stores, moveClock } = await launchWithMock();
+  answerMockQuestions(stores, 1);
+  moveClock(20 * MINUTE_MS);
+  stores.mock.getState().submit();
+  expect(stores.progress.getState().streak.streakDays).toBe(2);
+});

@@ -91,3 +91,18 @@ test('starting a new practice keeps the XP of the interrupted one', async () => 
 
   expect(stores.progress.getState().totalXp).toBe(10);
 });
+
+test('ten wrong answers to one question do not make its topic weak', async () => {
+  const questionStats = { [QUESTION_ID]: await getStatAfter(Array(10).fill(false)) };
+  expect(getTopicProgress(library.getTopicQuestions(1), questionStats).isWeak).toBe(false);
+});
+
+test('launch closes a practice whose question is no longer in the content', async () => {
+  const app = await launchStores();
+  app.stores.practice.getState().start({ title: 'Practice', questionIds: ['q-99-001'] });
+  await app.stores.storage.flush();
+
+  const { stores } = await launchStores({ services: app.services, devSettings: app.devSettings });
+
+  expect(stores.practice.getState().session).toBeNull();
+});

@@ -12,7 +12,13 @@ import {
   SENTENCES,
   tapWord,
 } from '../support/guideActions';
-import { advanceTime, backgroundApp, press, pressAtOnce, renderApp } from '../support/renderApp';
+import {
+  advanceTime,
+  backgroundApp,
+  press,
+  pressWithoutDelay,
+  renderApp,
+} from '../support/renderApp';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
@@ -53,7 +59,7 @@ test('a new speed applies from the next sentence', async () => {
 test('a double tap on Pause stays paused on the same sentence', async () => {
   const app = await startListening();
 
-  pressAtOnce('Pause');
+  pressWithoutDelay('Pause');
   await press('Listen');
 
   expect(getSpokenTexts(app)).toEqual(['Falls kill.']);

@@ -95,3 +95,11 @@ test('review can step through the wrong answers only', async () => {
   await press('Next');
   expect(screen.getByText('2 of 2')).toBeOnTheScreen();
 });
+
+test('buying from a locked exam offers to start that exam', async () => {
+  await renderApp({ plan: 'none' });
+  await openTab('Mocks');
+  await press(/^Mock exam 2, /);
+  await press(/^Continue/);
+  expect(screen.getByRole('heading', { name: 'Mock exam 2' })).toBeOnTheScreen();
+});

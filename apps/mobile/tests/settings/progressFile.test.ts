@@ -72,6 +72,12 @@ test.each([
     (text) => text.replace('"formatVersion":1', '"formatVersion":2'),
     'newerVersion',
   ],
+  ['with an impossible score', (text) => text.replace('"score":46', '"score":400'), 'damaged'],
+  [
+    'with an impossible date',
+    (text) => text.replace('"submittedAt":', '"submittedAt":9999'),
+    'damaged',
+  ],
   ['that is empty', () => '', 'wrongType'],
 ])('a file %s is refused', async (_title, alterText, expectedFailure) => {
   expect(await previewImport(createFile(alterText(await exportSample())))).toBe(expectedFailure);

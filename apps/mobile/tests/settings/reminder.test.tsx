@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, openMenuItem, renderApp } from '../support/renderApp';
+import { advanceTime, backgroundApp, openMenuItem, renderApp } from '../support/renderApp';
 import { chooseAnswer, startPractice } from '../support/screenActions';
 
 function enableReminderAt(reminderTime) {
@@ -53,4 +53,13 @@ test('answering a question cancels the reminder for today', async () => {
   await startPractice();
   await chooseAnswer(app, 'practice', true);
   expect(app.services.reminders.pendingDates[0]).toEqual(new Date(2027, 0, 11, 19));
+});
+
+test('the notice goes once the permission is granted in the phone settings', async () => {
+  const app = await renderApp();
+  app.services.reminders.isAllowed = false;
+  await switchReminder(true);
+  app.services.reminders.isAllowed = true;
+  await backgroundApp(app, 1000);
+  expect(screen.queryByText('Notifications are off for this app.')).toBeNull();
 });

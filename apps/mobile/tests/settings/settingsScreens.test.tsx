@@ -60,21 +60,28 @@ test('a reset that cannot be saved says that nothing changed', async () => {
   expect(screen.getByRole('alert', { name: /nothing changed/ })).toBeOnTheScreen();
 });
 
-test('an exported file imports on another phone after a preview', async () => {
-  const oldPhone = await renderApp({ prepare: earnThirtyXp });
+test('an exported file imports on another phone', async () => {
+  const sourceApp = await renderApp({ prepare: earnThirtyXp });
   await openMenuItem('Settings');
   await press(/^Export progress/);
   screen.unmount();
-  const newPhone = await renderApp();
-  newPhone.services.fileTransfer.text = oldPhone.services.fileTransfer.text;
+  const targetApp = await renderApp();
+  targetApp.services.fileTransfer.text = sourceApp.services.fileTransfer.text;
   await openMenuItem('Settings');
 
   await press(/^Import progress/);
-  expect(screen.getByLabelText('Answers: 3')).toBeOnTheScreen();
   await press('Replace my progress');
 
-  await restartApp(newPhone);
+  await restartApp(targetApp);
   expect(screen.getByLabelText('Total XP: 30')).toBeOnTheScreen();
+});
+
+test('an import previews the file before it changes anything', async () => {
+  await renderApp({ prepare: earnThirtyXp });
+  await openMenuItem('Settings');
+  await press(/^Export progress/);
+  await press(/^Import progress/);
+  expect(screen.getByLabelText('Answers: 3')).toBeOnTheScreen();
 });
 
 test('importing another kind of file names the cause', async () => {

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, press, pressAtOnce, renderApp } from '../support/renderApp';
+import { advanceTime, press, pressWithoutDelay, renderApp } from '../support/renderApp';
 import { chooseAnswer, getShownQuestion, startMock, startPractice } from '../support/screenActions';
 import { answerMockQuestions, startFreeMock } from '../support/storeActions';
 
@@ -45,10 +45,19 @@ test('a double tap on Submit exam does not confirm the submission', async () => 
   await startMock();
   await press(/^All questions/);
 
-  pressAtOnce('Submit exam');
+  pressWithoutDelay('Submit exam');
   await press('Submit now');
 
   expect(screen.getByText('Submit your exam?')).toBeOnTheScreen();
+});
+
+test('a double tap on Menu leaves the menu open', async () => {
+  await renderApp();
+
+  pressWithoutDelay('Menu');
+  await press('Dismiss');
+
+  expect(screen.getByRole('link', { name: 'Settings' })).toBeOnTheScreen();
 });
 
 test('a double tap on Submit now records one mock', async () => {

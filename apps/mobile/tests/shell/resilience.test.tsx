@@ -5,7 +5,7 @@ import { createDeviceServices } from '@/services/createDeviceServices';
 import { createDevice } from '../support/device';
 import { advanceTime, mountApp, press, renderApp, restartApp } from '../support/renderApp';
 import { chooseAnswer, startMock, startPractice } from '../support/screenActions';
-import { completePractice, getTopicQuestionIds } from '../support/storeActions';
+import { completePractice, getTopicQuestionIds, startFreeMock } from '../support/storeActions';
 
 jest.mock('expo-notifications', () => ({ cancelAllScheduledNotificationsAsync: async () => {} }));
 jest.mock('expo-network', () => ({
@@ -60,6 +60,15 @@ test('a mock that expires on another screen shows its result', async () => {
   await act(async () => app.moveClock(45 * MINUTE_MS));
 
   expect(screen.getByText(/^Time ran out/)).toBeOnTheScreen();
+});
+
+test('a mock that expires closes the menu that is open', async () => {
+  const app = await renderApp({ prepare: ({ stores }) => startFreeMock(stores) });
+  await press('Menu');
+
+  await act(async () => app.moveClock(45 * MINUTE_MS));
+
+  expect(screen.queryByText('Go Premium', { includeHiddenElements: true })).toBeNull();
 });
 
 test('no control is shown until the stores have loaded', async () => {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { library } from '../support/device';
-import { advanceTime, press, pressAtOnce, renderApp } from '../support/renderApp';
+import { advanceTime, press, pressWithoutDelay, renderApp } from '../support/renderApp';
 
 const FREE_QUESTION = library.getQuestion('q-01-002');
 const LOCKED_QUESTION = library.getQuestion('q-15-001');
@@ -21,7 +21,7 @@ async function searchFor(query, options = {}) {
 
 test('accepts typing before the index is built', async () => {
   await renderApp();
-  pressAtOnce('Search');
+  pressWithoutDelay('Search');
 
   typeQuery('ladder');
 

@@ -58,12 +58,12 @@ export async function backgroundApp(app, durationMs) {
 }
 
 /** Presses with no pause afterwards, as the first half of a double tap. */
-export function pressAtOnce(name, role = 'button') {
+export function pressWithoutDelay(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }), PRESS_EVENT);
 }
 
 export async function press(name, role = 'button') {
-  pressAtOnce(name, role);
+  pressWithoutDelay(name, role);
   await advanceTime(PRESS_INTERVAL_MS);
 }
 

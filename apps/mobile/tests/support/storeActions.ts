@@ -1,6 +1,6 @@
 import { library } from './device';
 
-export const FREE_MOCK = library.mockExams[0];
+const FREE_MOCK = library.mockExams[0];
 
 export function getOptionIndex(question, isCorrect) {
   return (question.correctIndex + (isCorrect ? 0 : 1)) % question.options.length;

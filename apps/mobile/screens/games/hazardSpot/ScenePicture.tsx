@@ -10,7 +10,8 @@ import { Artwork } from '@/components/Artwork';
 import { Icon } from '@/components/ui/Icon';
 import { ARTWORK_COLORS } from '@/constants/gameColors';
 import { MOTION_DURATION_MS, RADIUS, SPACING } from '@/constants/theme';
-import type { Point, SceneSearch } from '@/domain/games/hazardSpot';
+import type { SceneSearch } from '@/domain/games/hazardSpot';
+import type { Point } from '@/domain/point';
 import { useTranslate } from '@/hooks/useTranslate';
 
 const MAX_WIDTH = 520;

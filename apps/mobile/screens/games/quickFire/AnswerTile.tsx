@@ -9,7 +9,7 @@ import { GAME_COLORS } from '@/constants/gameColors';
 import { SPACING, TONES } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useIsCompact } from '@/hooks/useIsCompact';
-import { useIsTallWindow } from '../round/useIsTallWindow';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 
 const VERDICTS = {
   correct: { tone: TONES.success, icon: CheckCircleIcon, labelSuffix: ', right answer' },

@@ -12,7 +12,7 @@ import type { QuickFireRound } from '@/domain/games/quickFire';
 import { getItemAt } from '@/domain/games/round';
 import { useTranslate } from '@/hooks/useTranslate';
 import { GameBanner } from '../GameBanner';
-import { useIsTallWindow } from '../round/useIsTallWindow';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { AnswerTile, type AnswerVerdict } from './AnswerTile';
 
 interface QuickFireQuestionProps extends Pick<QuickFireRound, 'shuffleSeed' | 'mistake'> {

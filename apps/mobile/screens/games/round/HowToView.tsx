@@ -18,7 +18,7 @@ import { GameBanner } from '../GameBanner';
 import { GAME_INFO } from '../gameInfo';
 import { GamePreview } from './GamePreview';
 import { StepList } from './StepList';
-import { useIsTallWindow } from './useIsTallWindow';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 
 interface HowToViewProps {
   gameId: GameId;

@@ -7,7 +7,7 @@ import { GAME_COLORS } from '@/constants/gameColors';
 import { FIXED_AREA_FONT_SCALE, RADIUS } from '@/constants/theme';
 import type { GameId } from '@/domain/gameRun';
 import { GAME_INFO } from '../gameInfo';
-import { useIsTallWindow } from './useIsTallWindow';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 
 export function StepList({ gameId }: { gameId: GameId }): ReactElement {
   const textVariant = useIsTallWindow() ? 'body' : 'caption';

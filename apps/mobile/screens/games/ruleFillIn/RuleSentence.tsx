@@ -14,7 +14,7 @@ import {
   type RuleToken,
 } from '@/domain/games/ruleFillIn';
 import { TopicEmblem } from '../round/TopicEmblem';
-import { useIsTallWindow } from '../round/useIsTallWindow';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { RuleBlank } from './RuleBlank';
 
 interface RuleSentenceProps {

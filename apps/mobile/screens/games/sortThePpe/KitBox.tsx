@@ -19,7 +19,7 @@ import {
 import { useTheme } from '@/contexts/ThemeContext';
 import type { KitEntry } from '@/domain/games/sortThePpe';
 import { useTranslate } from '@/hooks/useTranslate';
-import { useIsTallWindow } from '../round/useIsTallWindow';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 
 export function getBoxTitle(isWorn: boolean): string {
   return isWorn ? 'Wear it' : 'Not for this job';

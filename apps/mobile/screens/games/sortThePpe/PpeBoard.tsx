@@ -17,7 +17,7 @@ import { playTapHaptic } from '@/services/feedback';
 import { Feedback, type FeedbackProps } from '../round/Feedback';
 import type { BoardProps } from '../round/gameDefinition';
 import { ComboBadge, StatusStrip } from '../round/StatusStrip';
-import { useIsTallWindow } from '../round/useIsTallWindow';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { getBoxTitle, KitBox } from './KitBox';
 import { KitTile } from './KitTile';
 

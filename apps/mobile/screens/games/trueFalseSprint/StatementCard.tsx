@@ -20,7 +20,7 @@ import { Text } from '@/components/ui/Text';
 import { MOTION_DURATION_MS, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { TopicEmblem } from '../round/TopicEmblem';
-import { useIsTallWindow } from '../round/useIsTallWindow';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 
 const ACTIVATION_DISTANCE = 10;
 const SWIPE_DISTANCE = 80;
