@@ -44,3 +44,12 @@ test('an interrupted mock that expires', async ({ page }) => {
   await moveClock(page, 5 * MINUTE_MS);
   await capture(page, 'mock-result-expired');
 });
+
+test('the review of a premium mock on the free plan', async ({ page }) => {
+  await openApp(page, { history: TWO_WEEK_HISTORY });
+  await openTab(page, 'Insights');
+  await tap(page, /out of 50, Mock exam 6/);
+  await tap(page, 'Review answers');
+  while (!(await page.getByText('This answer is locked').isVisible())) await tap(page, 'Next');
+  await capture(page, 'mock-review-locked');
+});

@@ -20,7 +20,7 @@ const PIECE_POSITIONS = [
   [75, 7],
 ] as const;
 
-/** Fills its parent, behind later siblings. */
+/** Covers the top of its parent, behind later siblings. */
 export function Confetti(): ReactElement {
   const { colors } = useTheme();
   return (
@@ -47,7 +47,7 @@ export function Confetti(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  area: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  area: { position: 'absolute', top: 0, left: 0, right: 0, height: 260, pointerEvents: 'none' },
   position: { position: 'absolute' },
   piece: { width: 7, height: 14, borderRadius: 2 },
 });

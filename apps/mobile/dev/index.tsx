@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { useEffect, useState, type ReactElement } from 'react';
 import { App } from '@/App';
+import './browser/preview.css';
 import { createDevServices } from './createDevServices';
 import { createDevSettingsStore, persistDevSettings, type DevEnvironment } from './devSettings';
 import { DeveloperMenu } from './menu/DeveloperMenu';

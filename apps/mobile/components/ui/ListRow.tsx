@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import ChevronRightIcon from 'react-native-heroicons/outline/ChevronRightIcon';
 import LockClosedIcon from 'react-native-heroicons/solid/LockClosedIcon';
 import { SPACING, type Tone } from '@/constants/theme';
@@ -9,6 +9,8 @@ import { Icon, type IconComponent } from './Icon';
 import { IconTile } from './IconTile';
 import { Column } from './Stack';
 import { Text } from './Text';
+
+const MIN_ICON_AND_ACCESSORY_WIDTH = 360;
 
 export interface ListRowProps {
   title: string;
@@ -41,11 +43,15 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactElement {
   const isCompact = useIsCompact();
+  const isIconHidden =
+    useWindowDimensions().width < MIN_ICON_AND_ACCESSORY_WIDTH && Boolean(accessory);
   const label = [title, subtitle, status, isLocked && 'Locked'].filter(Boolean).join(', ');
   return (
     <TouchableCard label={label} onPress={onPress} style={styles.row}>
       {!isCompact && picture}
-      {icon && !isCompact && <IconTile icon={icon} tone={isLocked ? 'neutral' : tone} />}
+      {icon && !isCompact && !isIconHidden && (
+        <IconTile icon={icon} tone={isLocked ? 'neutral' : tone} />
+      )}
       <Column gap="sm" isFlexible>
         <Column gap="none">
           <Text variant="bodyStrong">{title}</Text>

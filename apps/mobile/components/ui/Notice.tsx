@@ -32,7 +32,12 @@ export function Notice({
     <Column gap="none" style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Row gap="sm">
         <Icon icon={icon} size={22} color={foreground} />
-        <Text role={tone === 'error' ? 'alert' : undefined} variant="caption" style={styles.text}>
+        <Text
+          role={tone === 'error' ? 'alert' : undefined}
+          variant="caption"
+          maxFontSizeMultiplier={1.5}
+          style={styles.text}
+        >
           {text}
         </Text>
         {!isCompact && button}

@@ -46,7 +46,7 @@ export function ConfirmActionSheet({
         isBusy={runningAction !== null}
         onPress={() => runAction('confirm', confirmAction)}
       />
-      <Button title="Not now" variant="link" onPress={onClose} />
+      <Button title="Not now" onPress={onClose} />
     </>
   );
   return <Sheet title={title} message={message} onClose={onClose} footer={footer} />;

@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: SPACING.md,
     marginVertical: -SPACING.md,
   },
 });

@@ -30,7 +30,7 @@ export function DeleteLanguageSheet({
       footer={
         <>
           <Button title="Delete download" variant="danger" onPress={confirmDeletion} />
-          <Button title="Keep it" variant="link" onPress={onClose} />
+          <Button title="Keep it" onPress={onClose} />
         </>
       }
     />

@@ -14,7 +14,7 @@ export function getDownloadTitle(language: StudyLanguage, bundledTopicCount: num
   const { download } = language;
   if (download?.status === 'failed') return 'Download failed';
   if (download?.status === 'interrupted') return 'Download paused';
-  if (download) return download.percent < 100 ? 'Downloading…' : 'Installing…';
+  if (download) return download.percent < 100 ? 'Downloading' : 'Installing';
   if (language.hasUpdate) return 'Update available';
   if (language.isInstalled) return 'Downloaded';
   return language.isBundled ? `Topics 1–${bundledTopicCount} included` : 'Not downloaded';

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppLogo } from '@/components/AppLogo';
+import { Artwork } from '@/components/Artwork';
 import { BenefitList } from '@/components/BenefitList';
 import { StudyLanguageRow } from '@/components/StudyLanguageRow';
 import { TestDateRow } from '@/components/TestDateRow';
@@ -11,12 +13,15 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { APP_NAME } from '@/constants/messages';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { useStoreState } from '@/hooks/useStoreState';
 
 const BENEFITS = ['Every answer explained', 'Timed mock exams', 'Works with no signal'];
+const SIGN_IDS = ['sign-m014', 'sign-w012', 'sign-p002', 'sign-e003'];
 
 export function OnboardingScreen(): ReactElement {
   const updateSettings = useStoreState('settings', (state) => state.update);
+  const isTallWindow = useIsTallWindow();
   const footer = (
     <Button
       title="Start revising"
@@ -36,6 +41,13 @@ export function OnboardingScreen(): ReactElement {
           Get ready for your site safety test
         </Text>
         <BenefitList benefits={BENEFITS} />
+        {isTallWindow && (
+          <Row>
+            {SIGN_IDS.map((imageId) => (
+              <Artwork key={imageId} imageId={imageId} style={styles.sign} />
+            ))}
+          </Row>
+        )}
       </HeroCard>
       <SectionTitle>Set it up your way</SectionTitle>
       <StudyLanguageRow />
@@ -47,3 +59,7 @@ export function OnboardingScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  sign: { flex: 1, height: 68 },
+});

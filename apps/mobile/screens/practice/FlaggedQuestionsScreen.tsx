@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import FlagIcon from 'react-native-heroicons/outline/FlagIcon';
 import LockClosedIcon from 'react-native-heroicons/solid/LockClosedIcon';
 import { EnglishToggle } from '@/components/EnglishToggle';
@@ -11,7 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { ListScreen } from '@/components/ui/Screen';
-import { Column } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useServices, useStores } from '@/contexts/AppContext';
@@ -31,12 +31,14 @@ function FlaggedQuestion(props: { questionId: string; isLocked: boolean }): Reac
   const question = useTranslate()(useLibrary().getQuestion(props.questionId));
   return (
     <Card style={styles.card}>
-      <Column gap="sm" isFlexible style={styles.cardText}>
-        <TopicBadge topicId={question.topicId} />
-        <Text>{question.stem}</Text>
-        {props.isLocked && <Badge text="Premium" tone="neutral" icon={LockClosedIcon} />}
-      </Column>
-      <FlagButton questionId={question.id} />
+      <Row gap="none" style={styles.topicRow}>
+        <View style={styles.badge}>
+          <TopicBadge topicId={question.topicId} />
+        </View>
+        <FlagButton questionId={question.id} />
+      </Row>
+      <Text>{question.stem}</Text>
+      {props.isLocked && <Badge text="Premium" tone="neutral" icon={LockClosedIcon} />}
     </Card>
   );
 }
@@ -99,6 +101,7 @@ export function FlaggedQuestionsScreen({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 0, paddingTop: SPACING.xs, paddingRight: SPACING.xs },
-  cardText: { alignItems: 'flex-start', paddingTop: SPACING.md },
+  card: { alignItems: 'flex-start', gap: SPACING.xs, paddingTop: SPACING.xs },
+  topicRow: { alignSelf: 'stretch', marginRight: -SPACING.md },
+  badge: { flex: 1 },
 });

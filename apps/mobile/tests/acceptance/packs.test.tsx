@@ -9,7 +9,7 @@ test('acceptance check 11: a download cut at 95% fails after 30 s, and Retry com
   server.stallPercent = 95;
   await press('Download Română');
   await advanceTime(29_000);
-  expect(screen.getByText('Downloading…')).toBeOnTheScreen();
+  expect(screen.getByText('Downloading')).toBeOnTheScreen();
 
   await advanceTime(1000);
   expect(screen.getByText('Download failed')).toBeOnTheScreen();
