@@ -14,12 +14,10 @@ async function reviewPastMock(prepare) {
 }
 
 function recordMockStartingWith({ stores }, question) {
-  stores.mock
-    .getState()
-    .start({
-      title: 'Mock',
-      questionIds: [question.id, ...library.mockExams[2].questionIds.slice(1)],
-    });
+  stores.mock.getState().start({
+    title: 'Mock',
+    questionIds: [question.id, ...library.mockExams[2].questionIds.slice(1)],
+  });
   stores.mock.getState().answer(question, question.correctIndex);
   stores.mock.getState().submit();
 }
