@@ -22,7 +22,7 @@ export function AppShell(): ReactElement | null {
   const isLoading = loadState === 'loading' || !(areFontsLoaded || fontError);
 
   useEffect(() => {
-    void stores.load();
+    void stores.loadAll();
   }, [stores]);
 
   useEffect(() => {
@@ -38,7 +38,7 @@ export function AppShell(): ReactElement | null {
     <>
       <StatusBar style={themeName === 'dark' ? 'light' : 'dark'} />
       {loadState === 'failed' ? (
-        <ErrorScreen onRetry={() => void stores.load()} />
+        <ErrorScreen onRetry={() => void stores.loadAll()} />
       ) : (
         <ErrorBoundary
           fallbackRender={({ resetErrorBoundary }) => (

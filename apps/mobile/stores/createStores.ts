@@ -44,7 +44,7 @@ export interface StoreStates {
 export type Stores = { [Name in keyof StoreStates]: StoreApi<StoreStates[Name]> } & {
   storage: AppStorage;
   /** Loads every store and sets `status.loadState`. It can be called again after a failure. */
-  load(): Promise<void>;
+  loadAll(): Promise<void>;
   /** Replaces all progress with `entries`, or rejects and changes nothing. */
   replaceProgress(entries: readonly StorageEntry[]): Promise<void>;
 };
@@ -101,7 +101,7 @@ export function createStores(services: Services): Stores {
     await loadStores(practice, mock);
   }
 
-  async function load(): Promise<void> {
+  async function loadAll(): Promise<void> {
     status.setState({ loadState: 'loading' });
     try {
       await storage.open(async () => {
@@ -143,7 +143,7 @@ export function createStores(services: Services): Stores {
     packs,
     account,
     storage,
-    load,
+    loadAll,
     replaceProgress,
   };
 }

@@ -28,12 +28,12 @@ interface InstallerContext {
 /** Changes the pack files, and keeps the inventory and the content store consistent with them. */
 export interface PackInstaller {
   /** Opens the installed packs and lists the partial downloads. */
-  load(): Promise<void>;
-  isNewer(pack: PackId): boolean;
+  loadPacks(): Promise<void>;
+  isNewerPack(pack: PackId): boolean;
   /** Never rejects: a failure is recorded in `downloads`. Ignored while `code` is downloading. */
-  install(code: string, getEntry: () => Promise<ManifestEntry>): Promise<void>;
-  cancel(code: string): void;
-  uninstall(code: string): void;
+  installPack(code: string, getEntry: () => Promise<ManifestEntry>): Promise<void>;
+  cancelInstallation(code: string): void;
+  uninstallPack(code: string): void;
 }
 
 export function createPackInstaller(context: InstallerContext): PackInstaller {
@@ -53,14 +53,14 @@ export function createPackInstaller(context: InstallerContext): PackInstaller {
     // A pack is read during rendering, when stores must not change.
     const pack = openPack(files, { code, version }, () =>
       setTimeout(() => {
-        if (getInventory().installedVersions[code] === version) uninstall(code);
+        if (getInventory().installedVersions[code] === version) uninstallPack(code);
       }),
     );
     content.getState().setInstalledPack(code, pack);
     setInventory({ installedVersions: { ...getInventory().installedVersions, [code]: version } });
   }
 
-  function isNewer({ code, version }: PackId): boolean {
+  function isNewerPack({ code, version }: PackId): boolean {
     const installedVersion = getInventory().installedVersions[code];
     return version > (installedVersion ?? getBundledVersion(services.content, code));
   }
@@ -85,7 +85,7 @@ export function createPackInstaller(context: InstallerContext): PackInstaller {
     else applyPack();
   }
 
-  async function install(code: string, getEntry: () => Promise<ManifestEntry>): Promise<void> {
+  async function installPack(code: string, getEntry: () => Promise<ManifestEntry>): Promise<void> {
     if (controllers.has(code)) return;
     const controller = new AbortController();
     controllers.set(code, controller);
@@ -94,35 +94,35 @@ export function createPackInstaller(context: InstallerContext): PackInstaller {
     let failedDownload: PackDownload | undefined;
     try {
       const entry = await getEntry();
-      if (isNewer(entry)) await installEntry(entry, controller.signal);
+      if (isNewerPack(entry)) await installEntry(entry, controller.signal);
     } catch (error) {
       const failure = error instanceof PackError ? error.failure : 'unreachable';
       const percent = failure === 'corrupt' ? 0 : getPercent(code);
       failedDownload = { status: 'failed', failure, percent };
     }
-    // After `cancel`, the state of `code` can belong to a later installation.
+    // After `cancelInstallation`, the state of `code` can belong to a later installation.
     if (controller.signal.aborted) return;
     controllers.delete(code);
     setDownload(code, failedDownload);
     removeStoredPacks(files, (pack) => pack.code === code && pack.stage === 'staged');
   }
 
-  function cancel(code: string): void {
+  function cancelInstallation(code: string): void {
     controllers.get(code)?.abort();
     controllers.delete(code);
     setDownload(code, undefined);
     removeStoredPacks(files, (pack) => pack.code === code && pack.stage !== 'installed');
   }
 
-  function uninstall(code: string): void {
-    cancel(code);
+  function uninstallPack(code: string): void {
+    cancelInstallation(code);
     const { [code]: _removedVersion, ...installedVersions } = getInventory().installedVersions;
     setInventory({ installedVersions });
     content.getState().setInstalledPack(code, undefined);
     removeStoredPacks(files, (pack) => pack.code === code);
   }
 
-  async function load(): Promise<void> {
+  async function loadPacks(): Promise<void> {
     await files.open();
     const packs = removeObsoletePacks(files, (code) => getBundledVersion(services.content, code));
     for (const pack of packs) {
@@ -137,5 +137,5 @@ export function createPackInstaller(context: InstallerContext): PackInstaller {
     }
   }
 
-  return { load, isNewer, install, cancel, uninstall };
+  return { loadPacks, isNewerPack, installPack, cancelInstallation, uninstallPack };
 }

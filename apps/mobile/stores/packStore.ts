@@ -70,8 +70,8 @@ export function createPackStore(
       for (const code of ENGLISH_PACK_CODES) {
         if (get().downloads[code]?.status === 'downloading') return;
         const entry = get().manifest.find((candidate) => candidate.code === code);
-        if (!entry || !installer.isNewer(entry) || rejectedHashes.has(entry.sha256)) continue;
-        await installer.install(code, async () => entry);
+        if (!entry || !installer.isNewerPack(entry) || rejectedHashes.has(entry.sha256)) continue;
+        await installer.installPack(code, async () => entry);
 
         const download = get().downloads[code];
         if (download?.status !== 'failed') continue;
@@ -106,7 +106,7 @@ export function createPackStore(
         const manifest = (await storage.read(PACK_MANIFEST_KEY))?.packs ?? [];
         set({ manifest, installedVersions: {}, downloads: {} });
         // A file system error must not stop the launch: the bundled content is enough.
-        await installer.load().catch(() => undefined);
+        await installer.loadPacks().catch(() => undefined);
       },
 
       async refresh() {
@@ -123,16 +123,16 @@ export function createPackStore(
         if (!hasContent(code)) void get().downloadLanguage(code);
       },
 
-      downloadLanguage: (code) => installer.install(code, () => fetchEntry(code)),
+      downloadLanguage: (code) => installer.installPack(code, () => fetchEntry(code)),
 
       cancelDownload(code) {
-        installer.cancel(code);
+        installer.cancelInstallation(code);
         if (!hasContent(code)) deselectLanguage(code);
       },
 
       deleteLanguage(code) {
         deselectLanguage(code);
-        installer.uninstall(code);
+        installer.uninstallPack(code);
       },
 
       setStudyScreenOpen: gate.setStudyScreenOpen,

@@ -61,6 +61,6 @@ export function createDevice({ disk = new MemoryKeyValueStore(), ...serviceOverr
 /** Launches the app's logic with no screens. */
 export async function launchStores(device = createDevice()) {
   const stores = createStores(device.services);
-  await stores.load();
+  await stores.loadAll();
   return { ...device, ...createDevControls(device.devSettings, device.services, stores) };
 }
