@@ -82,6 +82,16 @@ function tallyReviews(
   return tallies;
 }
 
+/** Returns a function that gives the probability that a mock draws a question from `questions`. */
+export function createMockWeightFunction(
+  questions: readonly QuestionSummary[],
+): (question: QuestionSummary) => number {
+  const behaviouralCount = questions.filter((question) => question.caseStudyId).length;
+  const behaviouralWeight = MOCK_BEHAVIOURAL_QUESTION_COUNT / behaviouralCount;
+  const coreWeight = MOCK_CORE_QUESTION_COUNT / (questions.length - behaviouralCount);
+  return (question) => (question.caseStudyId ? behaviouralWeight : coreWeight);
+}
+
 /**
  * Returns a function that gives the marks a question is expected to lose in a mock at `now`: the
  * probability that it is drawn from `questions`, times the probability of a wrong answer.
@@ -93,12 +103,10 @@ export function fitMarksAtRisk(
 ): (question: QuestionSummary) => number {
   const getFirstAnswerRate = fitFirstAnswerModel(questions, stats);
   const reviewTallies = tallyReviews(questions, stats, getFirstAnswerRate);
-  const behaviouralCount = questions.filter((question) => question.caseStudyId).length;
-  const behaviouralWeight = MOCK_BEHAVIOURAL_QUESTION_COUNT / behaviouralCount;
-  const coreWeight = MOCK_CORE_QUESTION_COUNT / (questions.length - behaviouralCount);
+  const getMockWeight = createMockWeightFunction(questions);
 
   return (question) => {
-    const weight = question.caseStudyId ? behaviouralWeight : coreWeight;
+    const weight = getMockWeight(question);
     const firstAnswerRate = getFirstAnswerRate(question);
     const review = stats[question.id]?.review;
     if (!review) return weight * firstAnswerRate;

@@ -33,7 +33,7 @@ function getNextMemory(memory: FSRSState | null, elapsedDays: number, rating: Ra
   };
 }
 
-function getElapsedDays(review: ReviewState, now: number): number {
+export function getElapsedDays(review: ReviewState, now: number): number {
   return (now - review.reviewedAt) / DAY_MS;
 }
 
