@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
-import { chooseAnswer, openApp, openTab, tap } from '../support/app';
-import { capture } from '../support/capture';
+import { chooseAnswer, openApp, openTab, tapControl } from '../support/app';
+import { captureScreen } from '../support/capture';
 import { selectWords } from '../support/reader';
 
 const ROMANIAN = { settings: { languageCode: 'ro' } };
@@ -8,24 +8,24 @@ const ROMANIAN = { settings: { languageCode: 'ro' } };
 test('reading, listening and highlighting', async ({ page }) => {
   await openApp(page);
   await openTab(page, 'Guide');
-  await capture(page, 'guide-new');
-  await tap(page, 'Highlights, None saved yet');
-  await capture(page, 'highlights-empty');
-  await tap(page, 'Back to reading');
-  await tap(page, 'Start reading');
-  await capture(page, 'chapter');
+  await captureScreen(page, 'guide-new');
+  await tapControl(page, 'Highlights, None saved yet');
+  await captureScreen(page, 'highlights-empty');
+  await tapControl(page, 'Back to reading');
+  await tapControl(page, 'Start reading');
+  await captureScreen(page, 'chapter');
   await selectWords(page, 'Falls kill more', 'minimum');
   await selectWords(page, 'Falls kill more', 'roof', 'platform');
-  await tap(page, 'Listen');
-  await tap(page, 'Next sentence');
-  await capture(page, 'chapter-listening');
-  await tap(page, 'Pause');
+  await tapControl(page, 'Listen');
+  await tapControl(page, 'Next sentence');
+  await captureScreen(page, 'chapter-listening');
+  await tapControl(page, 'Pause');
   await page.getByText('Key points').evaluate((element) => element.scrollIntoView());
-  await capture(page, 'chapter-key-points');
+  await captureScreen(page, 'chapter-key-points');
   await page.getByRole('button', { name: 'Practise this topic' }).scrollIntoViewIfNeeded();
-  await capture(page, 'chapter-end');
-  await tap(page, 'Back');
-  await capture(page, 'guide-read');
+  await captureScreen(page, 'chapter-end');
+  await tapControl(page, 'Back');
+  await captureScreen(page, 'guide-read');
 });
 
 test('premium ends', async ({ page }) => {
@@ -39,14 +39,14 @@ test('premium ends', async ({ page }) => {
       highlights.getState().add({ chapterId, languageCode: 'en', paragraphs }, range);
     }
   });
-  await tap(page, /^Ladders and stepladders/);
+  await tapControl(page, /^Ladders and stepladders/);
   await page.evaluate(() => globalThis.devControls.setEntitlement('expired'));
-  await capture(page, 'chapter-locked');
-  await tap(page, 'Back');
-  await tap(page, 'Highlights, 3 saved');
-  await capture(page, 'highlights');
-  await tap(page, /^Delete highlight: The law/);
-  await capture(page, 'highlights-delete');
+  await captureScreen(page, 'chapter-locked');
+  await tapControl(page, 'Back');
+  await tapControl(page, 'Highlights, 3 saved');
+  await captureScreen(page, 'highlights');
+  await tapControl(page, /^Delete highlight: The law/);
+  await captureScreen(page, 'highlights-delete');
 });
 
 test('every free chapter read', async ({ page }) => {
@@ -57,7 +57,7 @@ test('every free chapter read', async ({ page }) => {
     chapters.forEach(({ id }) => guide.getState().markRead(id));
   });
   await openTab(page, 'Guide');
-  await capture(page, 'guide-free-finished');
+  await captureScreen(page, 'guide-free-finished');
 });
 
 test('no voice', async ({ page }) => {
@@ -66,25 +66,25 @@ test('no voice', async ({ page }) => {
     globalThis.devControls.services.speech.getVoices = async () => [];
   });
   await openTab(page, 'Guide');
-  await tap(page, 'Start reading');
-  await capture(page, 'chapter-no-voice');
+  await tapControl(page, 'Start reading');
+  await captureScreen(page, 'chapter-no-voice');
 });
 
 test('read aloud', async ({ page }) => {
   await openApp(page);
   await openTab(page, 'Practice');
-  await tap(page, /^Working at Height/);
-  await tap(page, 'Start 10 questions');
-  await tap(page, 'Read question aloud');
-  await capture(page, 'read-aloud-question');
+  await tapControl(page, /^Working at Height/);
+  await tapControl(page, 'Start 10 questions');
+  await tapControl(page, 'Read question aloud');
+  await captureScreen(page, 'read-aloud-question');
   await chooseAnswer(page, 'practice', false);
-  await capture(page, 'read-aloud-explanation');
+  await captureScreen(page, 'read-aloud-explanation');
 });
 
 test('a mock in a study language', async ({ page }) => {
   await openApp(page, ROMANIAN);
   await openTab(page, 'Mocks');
-  await tap(page, /^Mock exam 1,/);
-  await tap(page, 'Start exam');
-  await capture(page, 'read-aloud-mock');
+  await tapControl(page, /^Mock exam 1,/);
+  await tapControl(page, 'Start exam');
+  await captureScreen(page, 'read-aloud-mock');
 });

@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
-import { moveClock, openApp, setDevSettings, tap, TWO_WEEK_HISTORY } from '../support/app';
-import { capture } from '../support/capture';
+import { moveClock, openApp, setDevSettings, tapControl, TWO_WEEK_HISTORY } from '../support/app';
+import { captureScreen } from '../support/capture';
 
 const DAY_MS = 86_400_000;
 
@@ -10,14 +10,14 @@ function getDateAfter(dayCount) {
 
 test('first launch', async ({ page }) => {
   await openApp(page, { settings: { hasCompletedOnboarding: false } });
-  await capture(page, 'onboarding');
-  await tap(page, 'Test date, Not set');
-  await capture(page, 'onboarding-date');
-  await tap(page, 'Save');
-  await tap(page, 'Start revising');
-  await capture(page, 'home-new');
-  await tap(page, 'Menu');
-  await capture(page, 'home-menu');
+  await captureScreen(page, 'onboarding');
+  await tapControl(page, 'Test date, Not set');
+  await captureScreen(page, 'onboarding-date');
+  await tapControl(page, 'Save');
+  await tapControl(page, 'Start revising');
+  await captureScreen(page, 'home-new');
+  await tapControl(page, 'Menu');
+  await captureScreen(page, 'home-menu');
 });
 
 test('home with a history', async ({ page }) => {
@@ -26,19 +26,19 @@ test('home with a history', async ({ page }) => {
     history: TWO_WEEK_HISTORY,
     settings: { testDate: getDateAfter(9) },
   });
-  await capture(page, 'home-history');
+  await captureScreen(page, 'home-history');
   await setDevSettings(page, { isOffline: true });
   await moveClock(page, 10 * DAY_MS);
-  await capture(page, 'home-past-date-offline');
+  await captureScreen(page, 'home-past-date-offline');
 });
 
 test('storage full', async ({ page }) => {
   await openApp(page, { devSettings: { isStorageFull: true } });
-  await capture(page, 'home-storage-full');
+  await captureScreen(page, 'home-storage-full');
 });
 
 test('error screen', async ({ page }) => {
   await openApp(page);
   await page.evaluate(() => globalThis.devControls.stores.status.setState({ loadState: 'failed' }));
-  await capture(page, 'error');
+  await captureScreen(page, 'error');
 });

@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
-import { moveClock, openApp, openTab, tap } from '../support/app';
-import { capture } from '../support/capture';
+import { moveClock, openApp, openTab, tapControl } from '../support/app';
+import { captureScreen } from '../support/capture';
 
 const DAY_MS = 86_400_000;
 
@@ -28,16 +28,16 @@ function practiseTopics(page, topicCount, correctCount) {
 }
 
 async function captureHomeAndInsights(page, stateName) {
-  await capture(page, `plan-home-${stateName}`);
+  await captureScreen(page, `plan-home-${stateName}`);
   await openTab(page, 'Insights');
-  await capture(page, `plan-insights-${stateName}`);
+  await captureScreen(page, `plan-insights-${stateName}`);
 }
 
 test('too little evidence', async ({ page }) => {
   await openApp(page);
   await captureHomeAndInsights(page, 'new');
   await openTab(page, 'Mocks');
-  await capture(page, 'plan-fresh-mock-locked');
+  await captureScreen(page, 'plan-fresh-mock-locked');
 });
 
 test('free user with the plan done', async ({ page }) => {
@@ -53,8 +53,8 @@ test('not ready, with a mock due', async ({ page }) => {
   await moveClock(page, DAY_MS);
   await captureHomeAndInsights(page, 'not-ready');
   await openTab(page, 'Mocks');
-  await tap(page, /^Fresh mock/);
-  await capture(page, 'plan-fresh-mock-start');
+  await tapControl(page, /^Fresh mock/);
+  await captureScreen(page, 'plan-fresh-mock-start');
 });
 
 test('ready on test day', async ({ page }) => {

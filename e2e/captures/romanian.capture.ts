@@ -1,5 +1,5 @@
-import { expectText, fillMock, openApp, openMenuItem, openTab, tap } from '../support/app';
-import { capture } from '../support/capture';
+import { expectText, fillMock, openApp, openMenuItem, openTab, tapControl } from '../support/app';
+import { captureScreen } from '../support/capture';
 import { openGame, openGames } from '../support/games';
 import { test } from '../support/serverStack';
 
@@ -15,48 +15,48 @@ const GAME_CAPTURES = {
 test.beforeEach(async ({ page, stack }) => {
   await openApp(page, { plan: 'lifetime', devSettings: { serverUrl: stack.url } });
   await openMenuItem(page, 'Settings');
-  await tap(page, /^Study language/);
-  await tap(page, /^Română/, 'radio');
-  await tap(page, 'Download Română');
+  await tapControl(page, /^Study language/);
+  await tapControl(page, /^Română/, 'radio');
+  await tapControl(page, 'Download Română');
   await page.getByRole('button', { name: 'Delete Română' }).waitFor();
   await page.reload();
 });
 
 test('practice and the guide', async ({ page }) => {
   await openTab(page, 'Practice');
-  await tap(page, /^Hazardous Substances/);
-  await tap(page, 'Start 10 questions');
-  await capture(page, 'romanian-question');
+  await tapControl(page, /^Hazardous Substances/);
+  await tapControl(page, 'Start 10 questions');
+  await captureScreen(page, 'romanian-question');
   await page.getByRole('radio').last().click();
-  await capture(page, 'romanian-explanation');
-  await tap(page, /^Read more/);
-  await capture(page, 'romanian-chapter');
+  await captureScreen(page, 'romanian-explanation');
+  await tapControl(page, /^Read more/);
+  await captureScreen(page, 'romanian-chapter');
   await page.reload();
   await openTab(page, 'Guide');
-  await capture(page, 'romanian-guide');
+  await captureScreen(page, 'romanian-guide');
 });
 
 test('a mock and its review', async ({ page }) => {
   await openTab(page, 'Mocks');
-  await tap(page, /^Mock exam 2,/);
-  await tap(page, 'Start exam');
-  await tap(page, 'Show translation');
-  await capture(page, 'romanian-mock');
+  await tapControl(page, /^Mock exam 2,/);
+  await tapControl(page, 'Start exam');
+  await tapControl(page, 'Show translation');
+  await captureScreen(page, 'romanian-mock');
   await fillMock(page, 44);
   for (const name of [/^All questions/, 'Submit exam', 'Submit now', 'Review answers'])
-    await tap(page, name);
-  await tap(page, 'Wrong only · 6', 'radio');
-  await capture(page, 'romanian-review');
+    await tapControl(page, name);
+  await tapControl(page, 'Wrong only · 6', 'radio');
+  await captureScreen(page, 'romanian-review');
 });
 
 test('flashcards and signs', async ({ page }) => {
   await openMenuItem(page, 'Safety signs');
-  await capture(page, 'romanian-signs');
-  await tap(page, 'Back');
+  await captureScreen(page, 'romanian-signs');
+  await tapControl(page, 'Back');
   await openMenuItem(page, 'Flashcards');
-  await tap(page, /^PPE, /);
+  await tapControl(page, /^PPE, /);
   await expectText(page, '1 of 50');
-  await capture(page, 'romanian-card');
+  await captureScreen(page, 'romanian-card');
 });
 
 test('games', async ({ page }) => {
@@ -64,7 +64,7 @@ test('games', async ({ page }) => {
     await page.reload();
     await openGames(page);
     await openGame(page, title);
-    await tap(page, 'Start');
-    await capture(page, captureName);
+    await tapControl(page, 'Start');
+    await captureScreen(page, captureName);
   }
 });

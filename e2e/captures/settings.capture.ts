@@ -1,10 +1,16 @@
 import { test } from '@playwright/test';
-import { openApp, openMenuItem, setDevSettings, tap, TWO_WEEK_HISTORY } from '../support/app';
-import { capture } from '../support/capture';
+import {
+  openApp,
+  openMenuItem,
+  setDevSettings,
+  tapControl,
+  TWO_WEEK_HISTORY,
+} from '../support/app';
+import { captureScreen } from '../support/capture';
 
 async function importFile(page, file) {
   const chooser = page.waitForEvent('filechooser');
-  await tap(page, /^Import progress/);
+  await tapControl(page, /^Import progress/);
   await (await chooser).setFiles(file);
 }
 
@@ -12,28 +18,28 @@ test('settings', async ({ page }) => {
   await openApp(page, { history: TWO_WEEK_HISTORY });
   await openMenuItem(page, 'Settings');
   await page.getByRole('switch', { name: 'Daily reminder' }).click();
-  await capture(page, 'settings');
-  await tap(page, /^Reset progress/);
-  await capture(page, 'settings-reset');
-  await tap(page, 'Keep my progress');
+  await captureScreen(page, 'settings');
+  await tapControl(page, /^Reset progress/);
+  await captureScreen(page, 'settings-reset');
+  await tapControl(page, 'Keep my progress');
 
   const download = page.waitForEvent('download');
-  await tap(page, /^Export progress/);
+  await tapControl(page, /^Export progress/);
   await importFile(page, await (await download).path());
   await page.getByText('Import this progress?').waitFor();
-  await capture(page, 'settings-import');
-  await tap(page, 'Replace my progress');
+  await captureScreen(page, 'settings-import');
+  await tapControl(page, 'Replace my progress');
   await importFile(page, { name: 'hours.csv', mimeType: 'text/csv', buffer: Buffer.from('a,b') });
-  await capture(page, 'settings-import-failed');
-  await tap(page, /^About/);
-  await capture(page, 'about');
+  await captureScreen(page, 'settings-import-failed');
+  await tapControl(page, /^About/);
+  await captureScreen(page, 'about');
 });
 
 test('official sources', async ({ page }) => {
   await openApp(page);
   await openMenuItem(page, 'Official sources');
-  await capture(page, 'sources');
+  await captureScreen(page, 'sources');
   await setDevSettings(page, { isOffline: true });
-  await tap(page, /^The operatives test/);
-  await capture(page, 'sources-offline');
+  await tapControl(page, /^The operatives test/);
+  await captureScreen(page, 'sources-offline');
 });

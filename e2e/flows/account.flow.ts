@@ -8,7 +8,7 @@ import {
   returnToApp,
   submitLogin,
 } from '../support/account';
-import { expectText, openMenuItem, openTab, setDevSettings, tap } from '../support/app';
+import { expectText, openMenuItem, openTab, setDevSettings, tapControl } from '../support/app';
 import { test } from '../support/serverStack';
 
 const NEW_LOGIN = { email: 'new-candidate@example.test', password: 'scaffold-tower-7' };
@@ -16,7 +16,7 @@ const NEW_LOGIN = { email: 'new-candidate@example.test', password: 'scaffold-tow
 async function openPaymentPage(page, stack) {
   await openAppOnServer(page, stack);
   await openPaywall(page);
-  await tap(page, 'Continue · £14.99 once');
+  await tapControl(page, 'Continue · £14.99 once');
   await submitLogin(await openServerPage(page, 'Sign in or create account'), TEST_LOGIN);
   return openServerPage(page, 'Continue to payment');
 }
@@ -29,9 +29,9 @@ test('creates an account, buys, cancels, then restores in a fresh profile', asyn
   await test.step('create an account from a locked topic', async () => {
     await openAppOnServer(page, stack);
     await openTab(page, 'Practice');
-    await tap(page, /^Hazardous Substances, .*Locked$/);
-    await tap(page, /^Monthly, £3.99/, 'radio');
-    await tap(page, 'Continue · £3.99 a month');
+    await tapControl(page, /^Hazardous Substances, .*Locked$/);
+    await tapControl(page, /^Monthly, £3.99/, 'radio');
+    await tapControl(page, 'Continue · £3.99 a month');
     const popup = await openServerPage(page, 'Sign in or create account');
     await popup.getByRole('link', { name: 'Create an account' }).click();
     await popup.getByRole('button', { name: 'Create account' }).waitFor();
@@ -83,7 +83,7 @@ test('shows a purchase that was paid after the app was killed', async ({ page, s
 
   await page.goto('/');
 
-  await tap(page, 'Menu');
+  await tapControl(page, 'Menu');
   await expectText(page, 'Lifetime Premium · Signed in');
 });
 
@@ -92,8 +92,8 @@ test('deletes the account, so that its login is refused', async ({ page, stack }
   await openAccount(page);
   await submitLogin(await openServerPage(page, 'Sign in or create account'), TEST_LOGIN);
 
-  await tap(page, 'Delete account');
-  await tap(page, 'Yes, delete it');
+  await tapControl(page, 'Delete account');
+  await tapControl(page, 'Yes, delete it');
 
   const popup = await openServerPage(page, 'Sign in or create account');
   await popup.getByLabel('Email').fill(TEST_LOGIN.email);
@@ -113,19 +113,19 @@ test('refreshes an access token that the server refuses', async ({ page, stack }
 
   await page.reload();
 
-  await tap(page, 'Menu');
+  await tapControl(page, 'Menu');
   await expectText(page, 'Lifetime Premium · Signed in');
 });
 
 test('the developer menu switches from the server to the fake', async ({ page, stack }) => {
   await openAppOnServer(page, stack);
   await setDevSettings(page, { isMenuButtonHidden: false });
-  await tap(page, 'Developer menu');
+  await tapControl(page, 'Developer menu');
 
-  await tap(page, 'Fake', 'radio');
-  await tap(page, 'Done');
+  await tapControl(page, 'Fake', 'radio');
+  await tapControl(page, 'Done');
 
   await openPaywall(page);
-  await tap(page, 'Restore');
+  await tapControl(page, 'Restore');
   await expectText(page, 'Nothing to restore');
 });

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { expectAccessible } from '../support/accessibility';
-import { chooseAnswer, expectText, openApp, openTab, tap } from '../support/app';
+import { chooseAnswer, expectText, openApp, openTab, tapControl } from '../support/app';
 
 test('goes from onboarding through practice to a mock result that survives a restart', async ({
   page,
@@ -10,29 +10,29 @@ test('goes from onboarding through practice to a mock result that survives a res
     devSettings: { isOffline: true },
   });
   await expectAccessible(page, 'Onboarding');
-  await tap(page, 'Start revising');
+  await tapControl(page, 'Start revising');
   await expectAccessible(page, 'Home');
 
   await openTab(page, 'Practice');
-  await tap(page, /^Working at Height/);
-  await tap(page, 'Start 10 questions');
+  await tapControl(page, /^Working at Height/);
+  await tapControl(page, 'Start 10 questions');
   for (let index = 0; index < 10; index++) {
     const question = await chooseAnswer(page, 'practice', index < 8);
     await expectText(page, question.explanation);
-    await tap(page, index < 9 ? 'Next' : 'See result');
+    await tapControl(page, index < 9 ? 'Next' : 'See result');
   }
   await expectAccessible(page, 'Practice result');
-  await tap(page, 'Done');
+  await tapControl(page, 'Done');
 
   await openTab(page, 'Mocks');
-  await tap(page, /^Mock exam 1,/);
-  await tap(page, 'Start exam');
+  await tapControl(page, /^Mock exam 1,/);
+  await tapControl(page, 'Start exam');
   await expectAccessible(page, 'Mock run');
   for (let index = 0; index < 50; index++) {
     await chooseAnswer(page, 'mock', index < 46);
-    await tap(page, index < 49 ? 'Next' : 'Finish');
+    await tapControl(page, index < 49 ? 'Next' : 'Finish');
   }
-  await tap(page, 'Submit now');
+  await tapControl(page, 'Submit now');
   await expect(page.getByRole('img', { name: '46 out of 50' })).toBeVisible();
   await expectAccessible(page, 'Mock result');
 

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { openApp, tap } from '../support/app';
+import { openApp, tapControl } from '../support/app';
 import {
   answerQuickFire,
   dragFirstKitItem,
@@ -19,7 +19,7 @@ async function startGame(page, title) {
   await openApp(page);
   await openGames(page);
   await openGame(page, title);
-  await tap(page, 'Start');
+  await tapControl(page, 'Start');
 }
 
 async function repeatAction(count, action) {
@@ -48,8 +48,8 @@ test('Hazard Spot scores 450 for 5 finds in each scene', async ({ page }) => {
   for (const buttonTitle of ['Next scene', 'See results']) {
     const scene = await getShownScene(page);
     for (const hazard of scene.hazards.slice(0, 5)) await tapScene(page, scene, hazard);
-    if (scene.hazards.length > 5) await tap(page, 'Give up and show the rest');
-    await tap(page, buttonTitle);
+    if (scene.hazards.length > 5) await tapControl(page, 'Give up and show the rest');
+    await tapControl(page, buttonTitle);
   }
   await expectScore(page, 450);
 });
@@ -58,7 +58,7 @@ test('Sort the PPE scores 540 for 18 items dragged to the right box', async ({ p
   await startGame(page, 'Sort the PPE');
   for (const buttonTitle of ['Next job', 'Next job', 'See results']) {
     await repeatAction(6, () => dragFirstKitItem(page));
-    await tap(page, buttonTitle);
+    await tapControl(page, buttonTitle);
   }
   await expectScore(page, 540);
 });
@@ -66,9 +66,9 @@ test('Sort the PPE scores 540 for 18 items dragged to the right box', async ({ p
 test('Rule Fill-in scores 540 for 6 right rules', async ({ page }) => {
   await startGame(page, 'Rule Fill-in');
   await repeatAction(6, async () => {
-    for (const answer of (await getShownRule(page)).answers) await tap(page, answer);
-    await tap(page, 'Check');
-    await tap(page, /^(Next rule|See results)$/);
+    for (const answer of (await getShownRule(page)).answers) await tapControl(page, answer);
+    await tapControl(page, 'Check');
+    await tapControl(page, /^(Next rule|See results)$/);
   });
   await expectScore(page, 540);
 });

@@ -1,6 +1,6 @@
 import { buildPacks } from '@hardhat-ready/content/tools';
 import { expect } from '@playwright/test';
-import { expectText, openApp, openTab, tap, waitForLaunch } from '../support/app';
+import { expectText, openApp, openTab, tapControl, waitForLaunch } from '../support/app';
 import { publishToStack, returnToForeground } from '../support/packs';
 import { test } from '../support/serverStack';
 
@@ -29,16 +29,16 @@ async function openLanguageScreen(page, stack) {
     settings: { hasCompletedOnboarding: false },
     devSettings: { serverUrl: stack.url },
   });
-  await tap(page, /^Study language/);
+  await tapControl(page, /^Study language/);
 }
 
 test('publishing a corrected question changes it in a running app', async ({ page, stack }) => {
   await openApp(page, { devSettings: { serverUrl: stack.url } });
   await openTab(page, 'Practice');
-  await tap(page, /^Working at Height/);
-  await tap(page, 'Start 10 questions');
+  await tapControl(page, /^Working at Height/);
+  await tapControl(page, 'Start 10 questions');
   const questionId = await getShownQuestionId(page);
-  await tap(page, 'Close');
+  await tapControl(page, 'Close');
 
   await publishToStack(stack, createCorrectedPack(questionId));
   await returnToForeground(page);
@@ -46,14 +46,14 @@ test('publishing a corrected question changes it in a running app', async ({ pag
     () => globalThis.devControls.stores.packs.getState().installedVersions['en-questions'],
   );
 
-  await tap(page, /^Resume practice/);
+  await tapControl(page, /^Resume practice/);
   await expectText(page, CORRECTED_STEM);
 });
 
 test('a stalled language download resumes after a restart', async ({ page, stack }) => {
   await openLanguageScreen(page, stack);
   stack.setDownloadFault({ type: 'stall', percent: 50, isOneShot: true });
-  await tap(page, 'Download Română');
+  await tapControl(page, 'Download Română');
   await expectText(page, /^(49|50)% of /);
 
   const resumedResponse = page.waitForResponse(
@@ -63,6 +63,6 @@ test('a stalled language download resumes after a restart', async ({ page, stack
   await waitForLaunch(page);
 
   expect((await resumedResponse).status()).toBe(206);
-  await tap(page, /^Study language/);
+  await tapControl(page, /^Study language/);
   await expect(page.getByRole('button', { name: 'Delete Română' })).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { openApp, openMenuItem, tap } from './app';
+import { openApp, openMenuItem, tapControl } from './app';
 
 export function openAppOnServer(page, stack) {
   return openApp(page, { devSettings: { billingBackend: 'server', serverUrl: stack.url } });
@@ -7,7 +7,7 @@ export function openAppOnServer(page, stack) {
 
 /** Taps a button that opens one of the server's pages, and resolves to that page. */
 export async function openServerPage(page, buttonName) {
-  const [popup] = await Promise.all([page.waitForEvent('popup'), tap(page, buttonName)]);
+  const [popup] = await Promise.all([page.waitForEvent('popup'), tapControl(page, buttonName)]);
   return popup;
 }
 
@@ -24,11 +24,11 @@ export async function submitLogin(popup, { email, password }, buttonName = 'Sign
 }
 
 export async function openPaywall(page) {
-  await tap(page, 'Menu');
-  await tap(page, 'Go Premium');
+  await tapControl(page, 'Menu');
+  await tapControl(page, 'Go Premium');
 }
 
 export async function openAccount(page) {
   await openMenuItem(page, 'Settings');
-  await tap(page, /^(Free plan|\w+ Premium),/);
+  await tapControl(page, /^(Free plan|\w+ Premium),/);
 }

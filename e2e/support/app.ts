@@ -40,18 +40,18 @@ export function moveClock(page, offsetMs) {
   return page.evaluate((offset) => globalThis.devControls.moveClock(offset), offsetMs);
 }
 
-export async function tap(page, name, role = 'button') {
+export async function tapControl(page, name, role = 'button') {
   await page.getByRole(role, { name, exact: true }).click();
   await page.waitForTimeout(TAP_INTERVAL_MS);
 }
 
 export function openTab(page, name) {
-  return tap(page, name, 'tab');
+  return tapControl(page, name, 'tab');
 }
 
 export async function openMenuItem(page, name) {
-  await tap(page, 'Menu');
-  await tap(page, name, 'link');
+  await tapControl(page, 'Menu');
+  await tapControl(page, name, 'link');
 }
 
 export async function expectText(page, text) {
@@ -66,7 +66,7 @@ export async function chooseAnswer(page, mode, isCorrect) {
     return stores.content.getState().library.getQuestion(attempt.answers[questionIndex].questionId);
   }, mode);
   const optionIndex = (question.correctIndex + (isCorrect ? 0 : 1)) % question.options.length;
-  await tap(page, question.options[optionIndex], 'radio');
+  await tapControl(page, question.options[optionIndex], 'radio');
   return question;
 }
 

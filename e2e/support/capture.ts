@@ -54,7 +54,7 @@ async function applyVariant(page, { colorScheme, size, fontScale }) {
 }
 
 /** Saves the current screen in every variant, and runs axe on it in both themes. */
-export async function capture(page, name) {
+export async function captureScreen(page, name) {
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.${variant.suffix}.png`) });

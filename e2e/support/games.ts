@@ -1,16 +1,16 @@
 import { bundledContent } from '@hardhat-ready/content/bundle';
-import { tap } from './app';
+import { tapControl } from './app';
 
 export const games = bundledContent.loadGames();
 const signs = bundledContent.loadImages().filter(({ kind }) => kind === 'sign');
 const questions = bundledContent.topics.flatMap(({ id }) => bundledContent.loadQuestions(id));
 
 export function openGames(page) {
-  return tap(page, /^Games, /);
+  return tapControl(page, /^Games, /);
 }
 
 export function openGame(page, title) {
-  return tap(page, new RegExp(`^${title}, `));
+  return tapControl(page, new RegExp(`^${title}, `));
 }
 
 function getLabels(locator) {
@@ -38,8 +38,8 @@ async function dragPointer(page, from, to) {
 export async function pairFirstSign(page, isCorrect = true) {
   const labels = await getLabels(page.getByRole('checkbox'));
   const [sign, otherSign] = signs.filter(({ description }) => labels.includes(description));
-  await tap(page, sign.description, 'checkbox');
-  await tap(page, (isCorrect ? sign : otherSign).meaning, 'checkbox');
+  await tapControl(page, sign.description, 'checkbox');
+  await tapControl(page, (isCorrect ? sign : otherSign).meaning, 'checkbox');
 }
 
 export async function swipeStatement(page, isCorrect = true) {
@@ -89,5 +89,5 @@ export async function answerQuickFire(page, isCorrect = true) {
   const { options, correctIndex } = questions.find(
     (question) => question.stem === text && labels.includes(question.options[0]),
   );
-  await tap(page, options[(correctIndex + (isCorrect ? 0 : 1)) % options.length]);
+  await tapControl(page, options[(correctIndex + (isCorrect ? 0 : 1)) % options.length]);
 }

@@ -6,14 +6,14 @@ import {
   openPremiumTopic,
   setDevSettings,
 } from '../account/accountActions';
-import { backgroundApp, openTab, press, renderApp, restartApp } from '../support/renderApp';
+import { backgroundApp, openTab, pressControl, renderApp, restartApp } from '../support/renderApp';
 
 test('acceptance check 7: lifetime stays open after 30 days offline', async () => {
   const app = await renderApp();
   await openPremiumTopic();
-  await press(BUY_LIFETIME);
-  await press('Sign in or create account');
-  await press('Continue to payment');
+  await pressControl(BUY_LIFETIME);
+  await pressControl('Sign in or create account');
+  await pressControl('Continue to payment');
   await setDevSettings(app, { isOffline: true });
 
   await restartApp(app, 30 * DAY_MS);

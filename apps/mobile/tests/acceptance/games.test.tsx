@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '@/domain/time';
 import { answerStatement, startGame } from '../support/gameActions';
-import { advanceTime, press, renderApp } from '../support/renderApp';
+import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
@@ -23,7 +23,7 @@ test('acceptance check 12: a game 2 days after a streak of 5 sets the streak to 
   await answerStatement(app, true);
 
   await advanceTime(MINUTE_MS);
-  await press('All games');
+  await pressControl('All games');
 
   expect(screen.getByLabelText('Streak: 1 day. XP: 1')).toBeOnTheScreen();
 });

@@ -6,13 +6,13 @@ import {
   longPress,
   openFirstChapter,
 } from '../support/guideActions';
-import { openTab, press, renderApp, restartApp } from '../support/renderApp';
+import { openTab, pressControl, renderApp, restartApp } from '../support/renderApp';
 
 test('acceptance check 10: sentences are marked in turn, and a highlight outlives a restart', async () => {
   const app = await renderApp({ device: createGuideDevice() });
   await openFirstChapter();
 
-  await press('Listen');
+  await pressControl('Listen');
   expect(getUnderlinedTexts()).toEqual(['Falls kill.']);
   await finishUtterances(app);
   expect(getUnderlinedTexts()).toEqual(['Use a platform, e.g. a tower.']);
@@ -20,6 +20,6 @@ test('acceptance check 10: sentences are marked in turn, and a highlight outlive
 
   await restartApp(app);
   await openTab('Guide');
-  await press('Highlights, 1 saved');
+  await pressControl('Highlights, 1 saved');
   expect(getYellowTexts()).toEqual(['Nets come second.']);
 });

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '@/domain/time';
-import { advanceTime, backgroundApp, openTab, press, renderApp } from '../support/renderApp';
+import { advanceTime, backgroundApp, openTab, pressControl, renderApp } from '../support/renderApp';
 import { chooseAnswer, startMock, startPractice, submitMock } from '../support/screenActions';
 
 async function answerMockCorrectly(app, questionCount) {
   for (let index = 0; index < questionCount; index++) {
     await chooseAnswer(app, 'mock', true);
-    await press('Next');
+    await pressControl('Next');
   }
 }
 
@@ -34,7 +34,7 @@ test('acceptance check 3: a mock with 45 correct shows Pass and adds exactly 100
   await submitMock();
 
   expect(screen.getByText('Pass')).toBeOnTheScreen();
-  await press('Close');
+  await pressControl('Close');
   await openTab('Home');
   expect(screen.getByLabelText('Total XP: 100')).toBeOnTheScreen();
 });
@@ -53,7 +53,7 @@ test('acceptance check 6: topic 10 opens the Paywall for a free user', async () 
   await renderApp();
   await openTab('Practice');
 
-  await press('General Responsibilities, 50 questions, Locked');
+  await pressControl('General Responsibilities, 50 questions, Locked');
 
   expect(screen.getByRole('heading', { name: 'Revise the whole syllabus' })).toBeOnTheScreen();
 });
@@ -65,11 +65,11 @@ test('acceptance check 9: offline practice shows explanations and updates statis
   await startPractice();
 
   await chooseAnswer(app, 'practice', true);
-  await press('Next');
+  await pressControl('Next');
   const question = await chooseAnswer(app, 'practice', false);
 
   expect(screen.getByText(question.explanation)).toBeOnTheScreen();
   expect(screen.getByText(question.ruleCitation)).toBeOnTheScreen();
-  await press('Close');
+  await pressControl('Close');
   expect(screen.getByText('50 questions · 50% correct')).toBeOnTheScreen();
 });

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { openMenuItem, openTab, press, renderApp } from '../support/renderApp';
+import { openMenuItem, openTab, pressControl, renderApp } from '../support/renderApp';
 import { chooseAnswer, startPractice } from '../support/screenActions';
 
 async function openWrongAnswers() {
   await openMenuItem('Flashcards');
-  await press(/^Wrong Answers, /);
+  await pressControl(/^Wrong Answers, /);
 }
 
 test('acceptance check 1: Insights on a fresh install shows 0 tests completed, no average and no weak areas', async () => {
@@ -21,7 +21,7 @@ test('acceptance check 5: a question answered wrongly appears in Wrong Answers',
   const app = await renderApp();
   await startPractice();
   const question = await chooseAnswer(app, 'practice', false);
-  await press('Close');
+  await pressControl('Close');
 
   await openWrongAnswers();
 
@@ -33,11 +33,11 @@ test('acceptance check 5: a later correct answer removes the question from Wrong
   await startPractice();
   for (let index = 0; index < 10; index++) {
     await chooseAnswer(app, 'practice', index > 0);
-    await press(index < 9 ? 'Next' : 'See result');
+    await pressControl(index < 9 ? 'Next' : 'See result');
   }
-  await press(/^Try your mistakes again/);
+  await pressControl(/^Try your mistakes again/);
   await chooseAnswer(app, 'practice', true);
-  await press('Close');
+  await pressControl('Close');
 
   await openWrongAnswers();
 

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { advanceTime, openMenuItem, openTab, press } from '../support/renderApp';
+import { advanceTime, openMenuItem, openTab, pressControl } from '../support/renderApp';
 
 export const BUY_LIFETIME = 'Continue · £14.99 once';
 
@@ -10,12 +10,12 @@ export async function setDevSettings(app, changes) {
 
 export async function openPremiumTopic() {
   await openTab('Practice');
-  await press(/^Hazardous Substances, /);
+  await pressControl(/^Hazardous Substances, /);
 }
 
 export async function openAccount() {
   await openMenuItem('Settings');
-  await press(/^(Free plan|\w+ Premium), /);
+  await pressControl(/^(Free plan|\w+ Premium), /);
 }
 
 export function expectHeading(name) {

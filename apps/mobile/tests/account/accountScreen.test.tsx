@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openMenuItem, press, renderApp } from '../support/renderApp';
+import { openMenuItem, pressControl, renderApp } from '../support/renderApp';
 import { completeFreeMock } from '../support/storeActions';
 import { expectHeading, openAccount, setDevSettings } from './accountActions';
 
@@ -9,7 +9,7 @@ test.each([
 ])('the menu summarises the plan %s', async (plan, expectedSummary) => {
   await renderApp({ plan });
 
-  await press('Menu');
+  await pressControl('Menu');
 
   expect(screen.getByText(expectedSummary)).toBeOnTheScreen();
 });
@@ -28,7 +28,7 @@ test('shows the end date after a cancellation', async () => {
   await renderApp({ plan: 'monthly' });
   await openAccount();
 
-  await press(/^Manage subscription/);
+  await pressControl(/^Manage subscription/);
 
   expect(screen.getByText('Ends on 9 February 2027')).toBeOnTheScreen();
 });
@@ -40,8 +40,8 @@ test('signing out removes premium and keeps progress', async () => {
   });
   await openAccount();
 
-  await press('Sign out');
-  await press('Yes, sign out');
+  await pressControl('Sign out');
+  await pressControl('Yes, sign out');
 
   expectHeading('Free plan');
   expect(app.stores.progress.getState().totalXp).toBe(100);
@@ -50,10 +50,10 @@ test('signing out removes premium and keeps progress', async () => {
 test('Restore purchases brings premium back after signing out', async () => {
   await renderApp({ plan: 'lifetime' });
   await openAccount();
-  await press('Sign out');
-  await press('Yes, sign out');
+  await pressControl('Sign out');
+  await pressControl('Yes, sign out');
 
-  await press(/^Restore purchases/);
+  await pressControl(/^Restore purchases/);
 
   expectHeading('Lifetime Premium');
 });
@@ -63,7 +63,7 @@ test('Restore purchases shows the offline message', async () => {
   await openMenuItem('Settings');
   await setDevSettings(app, { isOffline: true });
 
-  await press(/^Restore purchases/);
+  await pressControl(/^Restore purchases/);
 
   expect(screen.getByText("You're offline — try again when connected")).toBeOnTheScreen();
 });
@@ -72,8 +72,8 @@ test('deleting the account removes premium', async () => {
   await renderApp({ plan: 'monthly' });
   await openAccount();
 
-  await press('Delete account');
-  await press('Yes, delete it');
+  await pressControl('Delete account');
+  await pressControl('Yes, delete it');
 
   expectHeading('Free plan');
 });

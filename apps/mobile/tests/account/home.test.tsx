@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { DAY_MS, MINUTE_MS } from '@/domain/time';
 import { createDevice } from '../support/device';
-import { backgroundApp, press, renderApp } from '../support/renderApp';
+import { backgroundApp, pressControl, renderApp } from '../support/renderApp';
 import { startFreeMock } from '../support/storeActions';
 import { expectPracticeSetup, openPremiumTopic, setDevSettings } from './accountActions';
 
@@ -56,7 +56,7 @@ describe('the ad banner', () => {
 
   test('opens the Paywall for a free user', async () => {
     await renderApp();
-    await press(/^Ad: /);
+    await pressControl(/^Ad: /);
     expect(screen.getByRole('heading', { name: 'Revise the whole syllabus' })).toBeOnTheScreen();
   });
 

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '@/domain/time';
-import { advanceTime, backgroundApp, press, renderApp, restartApp } from '../support/renderApp';
+import {
+  advanceTime,
+  backgroundApp,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '../support/renderApp';
 import {
   BUY_LIFETIME,
   expectHeading,
@@ -29,14 +35,14 @@ async function buyOnServer(openPage) {
   const device = createServerDevice();
   device.browser.openPage.mockImplementation(openPage);
   const app = await openPaywall({ device });
-  await press(BUY_LIFETIME);
+  await pressControl(BUY_LIFETIME);
   return app;
 }
 
 test('states the price, the renewal and how to cancel', async () => {
   await openPaywall();
 
-  await press(/^Monthly, /, 'radio');
+  await pressControl(/^Monthly, /, 'radio');
 
   expect(
     screen.getByText(
@@ -48,7 +54,7 @@ test('states the price, the renewal and how to cancel', async () => {
 test('asks a signed-out user to sign in before paying', async () => {
   await openPaywall();
 
-  await press(BUY_LIFETIME);
+  await pressControl(BUY_LIFETIME);
 
   expectHeading('Sign in to buy');
 });
@@ -58,9 +64,9 @@ test('skips the payment when the account that signs in already has premium', asy
     plan: 'yearly',
     prepare: ({ stores }) => stores.account.getState().signOut(),
   });
-  await press(BUY_LIFETIME);
+  await pressControl(BUY_LIFETIME);
 
-  await press('Sign in or create account');
+  await pressControl('Sign in or create account');
 
   expectPracticeSetup();
 });
@@ -70,7 +76,7 @@ test('asks for a sign-in when the session ends at checkout', async () => {
   app.server.accessToken = 'revoked';
   app.server.routes['POST /oauth/token'] = () => createReply({ error: 'invalid_grant' }, 400);
 
-  await press(BUY_LIFETIME);
+  await pressControl(BUY_LIFETIME);
 
   expectHeading('Sign in to buy');
 });
@@ -78,7 +84,7 @@ test('asks for a sign-in when the session ends at checkout', async () => {
 test('opens the locked topic after a purchase', async () => {
   await openPaywall({ plan: 'none' });
 
-  await press(BUY_LIFETIME);
+  await pressControl(BUY_LIFETIME);
 
   expectPracticeSetup();
 });
@@ -92,7 +98,7 @@ test.each([
   const app = await openPaywall({ plan: 'none' });
   await setDevSettings(app, { billingResult });
 
-  await press(BUY_LIFETIME);
+  await pressControl(BUY_LIFETIME);
   await advanceTime(15_000);
 
   expectHeading(expectedHeading);
@@ -101,11 +107,11 @@ test.each([
 test('Try again repeats a purchase that failed offline', async () => {
   const app = await openPaywall({ plan: 'none' });
   await setDevSettings(app, { isOffline: true });
-  await press(BUY_LIFETIME);
+  await pressControl(BUY_LIFETIME);
   expect(screen.getByText(OFFLINE_TEXT)).toBeOnTheScreen();
   await setDevSettings(app, { isOffline: false });
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expectPracticeSetup();
 });
@@ -132,7 +138,7 @@ test('says that purchases are unavailable', async () => {
 test('Restore signs in, then says that the account has no purchase', async () => {
   await openPaywall();
 
-  await press('Restore');
+  await pressControl('Restore');
 
   expectHeading('Nothing to restore');
 });
@@ -140,9 +146,9 @@ test('Restore signs in, then says that the account has no purchase', async () =>
 test('lets a subscriber switch to lifetime', async () => {
   await renderApp({ plan: 'monthly' });
   await openAccount();
-  await press(/^Switch to lifetime/);
+  await pressControl(/^Switch to lifetime/);
 
-  await press('Switch · £14.99 once');
+  await pressControl('Switch · £14.99 once');
 
   expectHeading('Lifetime Premium');
 });

@@ -24,7 +24,7 @@ test.each([
   app.server.entitlement = LIFETIME;
   await getState(app).refresh();
   await app.stores.storage.flush();
-  const expectedText = app.disk.values.get('entitlement');
+  const expectedText = app.storageBackend.values.get('entitlement');
   app.server.routes['GET /billing/entitlement'] = handleRequest;
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
@@ -34,7 +34,7 @@ test.each([
   ]);
 
   expect(result).toEqual({ isSuccess: false, failure });
-  expect(app.disk.values.get('entitlement')).toBe(expectedText);
+  expect(app.storageBackend.values.get('entitlement')).toBe(expectedText);
 });
 
 test('a request is still open after 14,999 ms', async () => {

@@ -62,7 +62,7 @@ describe('signing in', () => {
       accessToken: 'access-2',
       refreshToken: 'refresh-2',
     });
-    expect([...app.disk.values.values()].join()).not.toMatch(/access-2|refresh-2/);
+    expect([...app.storageBackend.values.values()].join()).not.toMatch(/access-2|refresh-2/);
   });
 
   test('restores the plan of the account', async () => {

@@ -3,7 +3,13 @@ import { BackHandler } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { MINUTE_MS } from '@/domain/time';
 import { answerStatement, getShownStatement, openGame, startGame } from '../support/gameActions';
-import { advanceTime, backgroundApp, press, renderApp, restartApp } from '../support/renderApp';
+import {
+  advanceTime,
+  backgroundApp,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '../support/renderApp';
 
 function getSummary(app) {
   return app.stores.history.getState().summary;
@@ -23,7 +29,7 @@ async function startSprint(correctCount, options) {
 async function startWithOption(title, optionTitle) {
   await openGame(title);
   fireEvent(screen.getByRole('switch', { name: optionTitle }), 'valueChange', true);
-  await press('Start');
+  await pressControl('Start');
 }
 
 async function swipeCard(translationX) {
@@ -49,7 +55,7 @@ describe('round lifecycle', () => {
     await advanceTime(MINUTE_MS);
 
     await restartApp(app);
-    await press(/^Games, /);
+    await pressControl(/^Games, /);
 
     expect(
       screen.getByRole('button', { name: /^True\/False Sprint, .*Best 20$/ }),
@@ -69,7 +75,7 @@ describe('round lifecycle', () => {
   test('gives the reason for a miss on the summary', async () => {
     const app = await startSprint(0);
     const { reason } = await answerStatement(app, false);
-    await press('Got it');
+    await pressControl('Got it');
 
     await advanceTime(MINUTE_MS);
 
@@ -80,7 +86,7 @@ describe('round lifecycle', () => {
     await startSprint(1);
     await advanceTime(MINUTE_MS);
 
-    await press('Play again');
+    await pressControl('Play again');
 
     expectScore(0);
   });
@@ -89,7 +95,7 @@ describe('round lifecycle', () => {
     await startSprint(0);
     await advanceTime(MINUTE_MS);
 
-    await press('Play again');
+    await pressControl('Play again');
 
     expect(screen.getByRole('heading', { name: '0 points' })).toBeOnTheScreen();
   });
@@ -99,7 +105,7 @@ describe('round lifecycle', () => {
     await advanceTime(10_000);
 
     await backgroundApp(app, 10 * MINUTE_MS);
-    await press('Resume');
+    await pressControl('Resume');
 
     expect(screen.getByRole('timer', { name: '50 seconds left' })).toBeOnTheScreen();
   });
@@ -117,8 +123,8 @@ describe('round lifecycle', () => {
   test('stores nothing for a round that is left', async () => {
     const app = await startSprint(2);
 
-    await press('Pause');
-    await press('Leave');
+    await pressControl('Pause');
+    await pressControl('Leave');
     await advanceTime(MINUTE_MS);
 
     expect(getSummary(app).lastSequenceNumber).toBe(0);
@@ -149,8 +155,8 @@ describe('boards', () => {
     const label = screen.getAllByRole('checkbox')[0].props.accessibilityLabel;
     const sign = app.services.content.loadImages().find(({ description }) => description === label);
 
-    await press(sign.meaning, 'checkbox');
-    await press(sign.description, 'checkbox');
+    await pressControl(sign.meaning, 'checkbox');
+    await pressControl(sign.description, 'checkbox');
 
     expect(screen.getAllByRole('checkbox')).toHaveLength(8);
   });
@@ -161,7 +167,7 @@ describe('boards', () => {
     const { scenes, hazards } = app.services.content.loadGames();
     const scene = scenes.find(({ description }) => screen.queryByText(description));
 
-    await press(hazards.find(({ sceneId }) => sceneId === scene.id).explanation, 'radio');
+    await pressControl(hazards.find(({ sceneId }) => sceneId === scene.id).explanation, 'radio');
 
     expectScore(45);
   });
@@ -173,8 +179,8 @@ describe('boards', () => {
     const job = ppeJobs.find(({ description }) => screen.queryByText(description));
     const placement = ppePlacements.find(({ jobId }) => jobId === job.id);
 
-    await press(ppeItems.find(({ id }) => id === placement.itemId).name, 'radio');
-    await press('Wear it');
+    await pressControl(ppeItems.find(({ id }) => id === placement.itemId).name, 'radio');
+    await pressControl('Wear it');
 
     expect(screen.getByText(placement.reason)).toBeOnTheScreen();
   });
@@ -186,9 +192,9 @@ describe('boards', () => {
     const rule = rules.find(({ text }) =>
       screen.queryByLabelText(text.replace(/\{\d\}/g, 'blank')),
     );
-    await press(rule.answers[0]);
+    await pressControl(rule.answers[0]);
 
-    await press(`Take out ${rule.answers[0]}`);
+    await pressControl(`Take out ${rule.answers[0]}`);
 
     expect(screen.getByRole('button', { name: rule.answers[0] })).toBeEnabled();
   });
@@ -199,7 +205,7 @@ describe('boards', () => {
 
     for (let index = 0; index < 2; index++) {
       await advanceTime(23_000);
-      await press('Next question');
+      await pressControl('Next question');
     }
     await advanceTime(23_000);
 

@@ -15,7 +15,7 @@ import {
 import {
   advanceTime,
   backgroundApp,
-  press,
+  pressControl,
   pressWithoutDelay,
   renderApp,
 } from '../support/renderApp';
@@ -32,16 +32,16 @@ async function renderChapter({ speech, services, prepare } = {}) {
 
 async function startListening(options) {
   const app = await renderChapter(options);
-  await press('Listen');
+  await pressControl('Listen');
   return app;
 }
 
 test('changing speed speaks every sentence exactly once', async () => {
   const app = await startListening();
 
-  await press('1.25× speed', 'radio');
+  await pressControl('1.25× speed', 'radio');
   await finishUtterances(app, 2);
-  await press('0.75× speed', 'radio');
+  await pressControl('0.75× speed', 'radio');
   await finishUtterances(app, 5);
 
   expect(getSpokenTexts(app)).toEqual(SENTENCES);
@@ -50,7 +50,7 @@ test('changing speed speaks every sentence exactly once', async () => {
 test('a new speed applies from the next sentence', async () => {
   const app = await startListening();
 
-  await press('1.25× speed', 'radio');
+  await pressControl('1.25× speed', 'radio');
   await finishUtterances(app);
 
   expect(app.services.speech.startedUtterances.map(({ rate }) => rate)).toEqual([1, 1.25]);
@@ -60,7 +60,7 @@ test('a double tap on Pause stays paused on the same sentence', async () => {
   const app = await startListening();
 
   pressWithoutDelay('Pause');
-  await press('Listen');
+  await pressControl('Listen');
 
   expect(getSpokenTexts(app)).toEqual(['Falls kill.']);
   expect(getUnderlinedTexts()).toEqual(['Falls kill.']);
@@ -69,9 +69,9 @@ test('a double tap on Pause stays paused on the same sentence', async () => {
 test('Listen resumes at the interrupted sentence', async () => {
   const app = await startListening();
   await finishUtterances(app, 2);
-  await press('Pause');
+  await pressControl('Pause');
 
-  await press('Listen');
+  await pressControl('Listen');
 
   expect(app.services.speech.currentUtterance.text).toBe('Rails come first.');
 });
@@ -79,7 +79,7 @@ test('Listen resumes at the interrupted sentence', async () => {
 test('a late callback from a replaced utterance is ignored', async () => {
   const app = await startListening();
 
-  await press('Next sentence');
+  await pressControl('Next sentence');
   await finishUtterances(app, 6);
 
   expect(getSpokenTexts(app)).toEqual(SENTENCES);
@@ -127,7 +127,7 @@ test('the screen is kept awake only once listening starts', async () => {
   await renderChapter();
   expect(useKeepAwake).not.toHaveBeenCalled();
 
-  await press('Listen');
+  await pressControl('Listen');
 
   expect(useKeepAwake).toHaveBeenCalled();
 });
@@ -136,7 +136,7 @@ test('listening to the end marks the chapter read', async () => {
   const app = await startListening();
 
   await finishUtterances(app, SENTENCES.length);
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.getByRole('button', { name: 'Falls, 1 min · Read' })).toBeOnTheScreen();
 });
@@ -144,7 +144,7 @@ test('listening to the end marks the chapter read', async () => {
 test.each(['Back', 'Highlights'])('leaving by %s stops the audio', async (buttonName) => {
   const app = await startListening();
 
-  await press(buttonName);
+  await pressControl(buttonName);
 
   expect(app.services.speech.currentUtterance).toBeUndefined();
 });

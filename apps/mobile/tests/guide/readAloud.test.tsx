@@ -8,7 +8,7 @@ import {
   QUESTION,
   selectRomanian,
 } from '../support/guideActions';
-import { advanceTime, openTab, press, renderApp } from '../support/renderApp';
+import { advanceTime, openTab, pressControl, renderApp } from '../support/renderApp';
 import { chooseAnswer } from '../support/screenActions';
 
 const ROMANIAN_STEM = 'Când lucrezi la înălțime?';
@@ -28,7 +28,7 @@ async function renderQuestion(mode, { question = QUESTION, isRomanian = false } 
     },
   });
   await openTab(mode === 'mock' ? 'Mocks' : 'Practice');
-  await press(/^Resume /);
+  await pressControl(/^Resume /);
   return app;
 }
 
@@ -39,7 +39,7 @@ describe('practice', () => {
       .getAllByRole('radio')
       .map(({ props }) => props.accessibilityLabel);
 
-    await press('Read question aloud');
+    await pressControl('Read question aloud');
     await finishUtterances(app, 5);
 
     expect(getSpokenTexts(app)).toEqual([
@@ -53,7 +53,7 @@ describe('practice', () => {
 
   test('answering stops the question being read', async () => {
     const app = await renderQuestion('practice');
-    await press('Read question aloud');
+    await pressControl('Read question aloud');
 
     await chooseAnswer(app, 'practice', true);
 
@@ -63,9 +63,9 @@ describe('practice', () => {
   test('reading the explanation replaces reading the question', async () => {
     const app = await renderQuestion('practice');
     await chooseAnswer(app, 'practice', true);
-    await press('Read question aloud');
+    await pressControl('Read question aloud');
 
-    await press('Read explanation aloud');
+    await pressControl('Read explanation aloud');
     await finishUtterances(app, 2);
 
     expect(getSpokenTexts(app)).toEqual([QUESTION.stem, 'That’s right.', QUESTION.explanation]);
@@ -75,7 +75,7 @@ describe('practice', () => {
     const question = LOCKED_CHAPTER_QUESTION;
     const app = await renderQuestion('practice', { question, isRomanian: true });
 
-    await press('Read question aloud');
+    await pressControl('Read question aloud');
 
     expect(app.services.speech.currentUtterance.voiceIdentifier).toBe('en-GB-local');
   });
@@ -84,7 +84,7 @@ describe('practice', () => {
     const app = await renderQuestion('practice', { isRomanian: true });
     app.services.speech.voices = [];
 
-    await press('Read question aloud');
+    await pressControl('Read question aloud');
 
     expect(screen.getByText(/no voice for Romanian\. Add one in Settings/)).toBeOnTheScreen();
   });
@@ -93,7 +93,7 @@ describe('practice', () => {
     const app = await renderQuestion('practice');
     await chooseAnswer(app, 'practice', false);
 
-    await press('Read more');
+    await pressControl('Read more');
 
     expect(screen.getByRole('heading', { name: 'Falls' })).toBeOnTheScreen();
   });
@@ -102,7 +102,7 @@ describe('practice', () => {
     const app = await renderQuestion('practice', { question: LOCKED_CHAPTER_QUESTION });
     await chooseAnswer(app, 'practice', false);
 
-    await press('Read more, Locked');
+    await pressControl('Read more, Locked');
 
     expect(screen.getByRole('heading', { name: 'Revise the whole syllabus' })).toBeOnTheScreen();
   });
@@ -112,7 +112,7 @@ describe('mock', () => {
   test('shows English and speaks the study language', async () => {
     const app = await renderQuestion('mock', { isRomanian: true });
 
-    await press('Read question aloud');
+    await pressControl('Read question aloud');
 
     expect(screen.getByRole('heading', { name: QUESTION.stem })).toBeOnTheScreen();
     expect(app.services.speech.currentUtterance).toMatchObject({
@@ -124,16 +124,16 @@ describe('mock', () => {
   test('the translation is one tap away', async () => {
     await renderQuestion('mock', { isRomanian: true });
 
-    await press('Show translation');
+    await pressControl('Show translation');
 
     expect(screen.getByRole('heading', { name: ROMANIAN_STEM })).toBeOnTheScreen();
   });
 
   test('moving to the next question stops the voice', async () => {
     const app = await renderQuestion('mock');
-    await press('Read question aloud');
+    await pressControl('Read question aloud');
 
-    await press('Next');
+    await pressControl('Next');
 
     expect(app.services.speech.currentUtterance).toBeUndefined();
   });

@@ -10,7 +10,7 @@ import {
   selectRomanian,
   tapWord,
 } from '../support/guideActions';
-import { advanceTime, openTab, press, renderApp, restartApp } from '../support/renderApp';
+import { advanceTime, openTab, pressControl, renderApp, restartApp } from '../support/renderApp';
 
 const PAYWALL_HEADING = { name: 'Revise the whole syllabus' };
 const SECOND_CHAPTER = /^Ladders and stepladders, /;
@@ -39,7 +39,7 @@ describe('chapters', () => {
     await renderApp();
     await openTab('Guide');
 
-    await press(SECOND_CHAPTER);
+    await pressControl(SECOND_CHAPTER);
 
     expect(screen.getByRole('heading', PAYWALL_HEADING)).toBeOnTheScreen();
   });
@@ -47,7 +47,7 @@ describe('chapters', () => {
   test('an open chapter locks when premium ends', async () => {
     const app = await renderApp({ plan: 'monthly' });
     await openTab('Guide');
-    await press(SECOND_CHAPTER);
+    await pressControl(SECOND_CHAPTER);
 
     await act(() => app.setEntitlement('expired'));
 
@@ -68,7 +68,7 @@ describe('chapters', () => {
     await renderChapter();
 
     await scrollChapter(4400);
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByRole('button', { name: 'Falls, 1 min · Read' })).toBeOnTheScreen();
   });
@@ -77,7 +77,7 @@ describe('chapters', () => {
     await renderApp({ prepare: ({ stores }) => stores.guide.getState().markRead('ch-01-1') });
     await openTab('Guide');
 
-    await press('Continue reading');
+    await pressControl('Continue reading');
 
     expect(screen.getByRole('heading', { name: 'Your back and the law' })).toBeOnTheScreen();
   });
@@ -85,7 +85,7 @@ describe('chapters', () => {
   test('Practise this topic opens Practice setup', async () => {
     await renderChapter();
 
-    await press('Practise this topic');
+    await pressControl('Practise this topic');
 
     expect(screen.getByRole('button', { name: 'Start 10 questions' })).toBeOnTheScreen();
   });
@@ -120,7 +120,7 @@ describe('highlights', () => {
     await renderChapter();
     await tapWord(1, 0);
 
-    await press('Highlight this sentence');
+    await pressControl('Highlight this sentence');
 
     expect(getYellowTexts()).toEqual(['Rails come first.']);
   });
@@ -130,7 +130,7 @@ describe('highlights', () => {
     await longPress(1, 0);
     await longPress(1, 2, { endWordIndex: 3 });
 
-    await press('Highlights');
+    await pressControl('Highlights');
 
     expect(getYellowTexts()).toEqual(['Rails come first. Nets']);
   });
@@ -138,10 +138,10 @@ describe('highlights', () => {
   test('the list opens a highlight at its line in the chapter', async () => {
     await renderChapter();
     await longPress(1, 4);
-    await press('Back');
-    await press('Highlights, 1 saved');
+    await pressControl('Back');
+    await pressControl('Highlights, 1 saved');
 
-    await press('Nets come second. From Falls');
+    await pressControl('Nets come second. From Falls');
     layOutChapter();
 
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 1058, animated: false });
@@ -150,10 +150,10 @@ describe('highlights', () => {
   test('a highlight opens in the language that it was saved in', async () => {
     await renderChapter(selectRomanian);
     await longPress(0, 0);
-    await press('Show English');
-    await press('Highlights');
+    await pressControl('Show English');
+    await pressControl('Highlights');
 
-    await press('Căderile ucid. From Falls');
+    await pressControl('Căderile ucid. From Falls');
 
     expect(getYellowTexts()).toEqual(['Căderile ucid.']);
   });
@@ -161,11 +161,11 @@ describe('highlights', () => {
   test('deleting a highlight from the list clears it from the chapter', async () => {
     await renderChapter();
     await longPress(0, 0);
-    await press('Highlights');
+    await pressControl('Highlights');
 
-    await press('Delete highlight: Falls kill.');
-    await press('Delete');
-    await press('Back to reading');
+    await pressControl('Delete highlight: Falls kill.');
+    await pressControl('Delete');
+    await pressControl('Back to reading');
 
     expect(getYellowTexts()).toEqual([]);
   });
@@ -177,9 +177,9 @@ describe('highlights', () => {
         stores.highlights.getState().add(chapterText, { paragraphIndex: 0, start: 0, end: 7 }),
     });
     await openTab('Guide');
-    await press('Highlights, 1 saved');
+    await pressControl('Highlights, 1 saved');
 
-    await press('Tie it. From Ladders and stepladders, Locked');
+    await pressControl('Tie it. From Ladders and stepladders, Locked');
 
     expect(screen.getByRole('heading', PAYWALL_HEADING)).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import * as textModule from '@/components/ui/Text';
-import { advanceTime, openTab, press, renderApp } from '../support/renderApp';
+import { advanceTime, openTab, pressControl, renderApp } from '../support/renderApp';
 import { chooseAnswer, startMock, submitMock } from '../support/screenActions';
 import { answerMockQuestions, completeFreeMock, startFreeMock } from '../support/storeActions';
 
@@ -24,15 +24,15 @@ test('a timer tick re-renders no text but the timer', async () => {
 test('going back asks before leaving the exam', async () => {
   await renderApp();
   await startMock();
-  await press('Close');
+  await pressControl('Close');
   expect(screen.getByText('Leave this exam?')).toBeOnTheScreen();
 });
 
 test('abandoning from the exam returns to the list with no mock running', async () => {
   await renderApp();
   await startMock();
-  await press('Close');
-  await press('Abandon exam');
+  await pressControl('Close');
+  await pressControl('Abandon exam');
   expect(screen.getByRole('button', { name: 'Mock exam 1, Not taken yet' })).toBeOnTheScreen();
   expect(screen.queryByText('Resume mock exam')).toBeNull();
 });
@@ -46,15 +46,15 @@ test('the list shows the best score and its badge', async () => {
 test('a locked exam opens the Paywall', async () => {
   await renderApp();
   await openTab('Mocks');
-  await press('Mock exam 2, Not taken yet, Locked');
+  await pressControl('Mock exam 2, Not taken yet, Locked');
   expect(screen.getByRole('heading', { name: 'Revise the whole syllabus' })).toBeOnTheScreen();
 });
 
 test('the navigator opens the chosen question', async () => {
   await renderApp();
   await startMock();
-  await press(/^All questions/);
-  await press('Question 37, not answered');
+  await pressControl(/^All questions/);
+  await pressControl('Question 37, not answered');
   expect(screen.getByText('Question 37 of 50')).toBeOnTheScreen();
 });
 
@@ -62,9 +62,9 @@ test('submitting asks first with the unanswered and flagged counts', async () =>
   const app = await renderApp();
   await startMock();
   await chooseAnswer(app, 'mock', true);
-  await press('Flag question');
-  await press(/^All questions/);
-  await press('Submit exam');
+  await pressControl('Flag question');
+  await pressControl(/^All questions/);
+  await pressControl('Submit exam');
   expect(screen.getByText(/^49 unanswered and 1 flagged/)).toBeOnTheScreen();
 });
 
@@ -74,32 +74,32 @@ test.each([
 ])('starting another mock and choosing "%s"', async (choice, expectedLabel) => {
   await renderApp({ plan: 'lifetime', prepare: leaveMockWith48Correct });
   await openTab('Mocks');
-  await press(/^Mock exam 2, /);
-  await press(choice);
+  await pressControl(/^Mock exam 2, /);
+  await pressControl(choice);
   expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
 });
 
 test('the result gives the score of each topic', async () => {
   await renderApp({ prepare: leaveMockWith48Correct });
-  await press(/^Resume mock exam/);
+  await pressControl(/^Resume mock exam/);
   await submitMock();
   expect(screen.getByLabelText('Behavioural Case Studies: 4 of 6')).toBeOnTheScreen();
 });
 
 test('review can step through the wrong answers only', async () => {
   await renderApp({ prepare: leaveMockWith48Correct });
-  await press(/^Resume mock exam/);
+  await pressControl(/^Resume mock exam/);
   await submitMock();
-  await press('Review answers');
-  await press('Wrong only · 2', 'radio');
-  await press('Next');
+  await pressControl('Review answers');
+  await pressControl('Wrong only · 2', 'radio');
+  await pressControl('Next');
   expect(screen.getByText('2 of 2')).toBeOnTheScreen();
 });
 
 test('buying from a locked exam offers to start that exam', async () => {
   await renderApp({ plan: 'none' });
   await openTab('Mocks');
-  await press(/^Mock exam 2, /);
-  await press(/^Continue/);
+  await pressControl(/^Mock exam 2, /);
+  await pressControl(/^Continue/);
   expect(screen.getByRole('heading', { name: 'Mock exam 2' })).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { library } from '../support/device';
-import { openTab, press, renderApp } from '../support/renderApp';
+import { openTab, pressControl, renderApp } from '../support/renderApp';
 
 function findLockedQuestion(exam) {
   return exam.questionIds.map(library.getQuestion).find(({ topicId }) => topicId > 3);
@@ -9,8 +9,8 @@ function findLockedQuestion(exam) {
 async function reviewPastMock(prepare) {
   await renderApp({ prepare });
   await openTab('Insights');
-  await press(/out of 50, /);
-  await press('Review answers');
+  await pressControl(/out of 50, /);
+  await pressControl('Review answers');
 }
 
 function recordMockStartingWith({ stores }, question) {

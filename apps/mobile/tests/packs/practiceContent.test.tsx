@@ -6,7 +6,7 @@ import {
   FIRST_QUESTION,
   getFirstStem,
 } from '../support/packs';
-import { advanceTime, backgroundApp, press, renderApp } from '../support/renderApp';
+import { advanceTime, backgroundApp, pressControl, renderApp } from '../support/renderApp';
 import { getShownQuestion, startPractice } from '../support/screenActions';
 
 async function renderInRomanian() {
@@ -49,7 +49,7 @@ test('shows the English after one tap', async () => {
   const app = await renderInRomanian();
   await startPractice();
 
-  await press('Show English');
+  await pressControl('Show English');
 
   expect(screen.getByText(getShownQuestion(app, 'practice').stem)).toBeOnTheScreen();
 });
@@ -63,7 +63,7 @@ test('defers an English update while a practice screen is open', async () => {
 test('applies a deferred English update when the practice screen closes', async () => {
   const app = await publishDuringPractice();
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(getFirstStem(app)).toBe('Corrected stem?');
 });

@@ -1,12 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { createPackDevice, createTranslationPack } from '../support/packs';
-import { backgroundApp, mountApp, press, restartApp } from '../support/renderApp';
+import { backgroundApp, mountApp, pressControl, restartApp } from '../support/renderApp';
 
 const LITHUANIAN_PACK = createTranslationPack({ code: 'lt', name: 'Lietuvių' });
 
 async function openLanguageScreen(device = createPackDevice()) {
   const app = await mountApp(device);
-  await press(/^Study language/);
+  await pressControl(/^Study language/);
   return app;
 }
 
@@ -30,8 +30,8 @@ test('selects a bundled language while offline', async () => {
   device.devSettings.setState({ isOffline: true });
   await openLanguageScreen(device);
 
-  await press(/^Română/, 'radio');
-  await press('Done');
+  await pressControl(/^Română/, 'radio');
+  await pressControl('Done');
 
   expect(screen.getByText('Română · Download to get every topic')).toBeOnTheScreen();
 });
@@ -40,7 +40,7 @@ test('shows the offline message when a download starts offline', async () => {
   const app = await openLanguageScreen();
   act(() => app.devSettings.setState({ isOffline: true }));
 
-  await press('Download Română');
+  await pressControl('Download Română');
 
   expect(screen.getByText("You're offline — try again when connected")).toBeOnTheScreen();
 });
@@ -49,7 +49,7 @@ test('shows its own message when the disk is full', async () => {
   const app = await openLanguageScreen();
   act(() => app.devSettings.setState({ isStorageFull: true }));
 
-  await press('Download Română');
+  await pressControl('Download Română');
 
   expect(screen.getByText(/^Your phone is out of space/)).toBeOnTheScreen();
 });
@@ -57,9 +57,9 @@ test('shows its own message when the disk is full', async () => {
 test('offers Download again after a cancellation', async () => {
   const app = await openLanguageScreen();
   app.services.packs.server.stallPercent = 50;
-  await press('Download Română');
+  await pressControl('Download Română');
 
-  await press('Cancel Română download');
+  await pressControl('Cancel Română download');
 
   expect(screen.getByRole('button', { name: 'Download Română' })).toBeOnTheScreen();
 });
@@ -67,11 +67,11 @@ test('offers Download again after a cancellation', async () => {
 test('completes an interrupted download after a restart, with no tap', async () => {
   const app = await openLanguageScreen();
   app.services.packs.server.stallPercent = 50;
-  await press('Download Română');
+  await pressControl('Download Română');
   app.services.packs.server.stallPercent = 100;
 
   await restartApp(app);
-  await press(/^Study language/);
+  await pressControl(/^Study language/);
 
   expect(screen.getByText('Downloaded')).toBeOnTheScreen();
 });
@@ -79,29 +79,29 @@ test('completes an interrupted download after a restart, with no tap', async () 
 test('downloads a language that is only in the manifest when it is selected', async () => {
   await openLanguageScreen(createPackDevice([LITHUANIAN_PACK]));
 
-  await press('Lietuvių, Model-translated', 'radio');
+  await pressControl('Lietuvių, Model-translated', 'radio');
 
   expect(screen.getByRole('button', { name: 'Delete Lietuvių' })).toBeOnTheScreen();
 });
 
 test('installs a newer version through Update', async () => {
   const app = await openLanguageScreen();
-  await press('Download Română');
+  await pressControl('Download Română');
   app.services.packs.server.publish(createTranslationPack({ version: 2 }));
   await backgroundApp(app, 1000);
 
-  await press('Update Română');
+  await pressControl('Update Română');
 
   expect(app.stores.packs.getState().installedVersions).toEqual({ ro: 2 });
 });
 
 test('returns to English when the language in use is deleted', async () => {
   await openLanguageScreen();
-  await press(/^Română/, 'radio');
-  await press('Download Română');
+  await pressControl(/^Română/, 'radio');
+  await pressControl('Download Română');
 
-  await press('Delete Română');
-  await press('Delete download');
+  await pressControl('Delete Română');
+  await pressControl('Delete download');
 
   expect(screen.getByRole('radio', { name: /^English/ })).toBeChecked();
 });

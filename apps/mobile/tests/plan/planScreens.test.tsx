@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '@/domain/time';
-import { backgroundApp, openTab, press, renderApp, restartApp } from '../support/renderApp';
+import { backgroundApp, openTab, pressControl, renderApp, restartApp } from '../support/renderApp';
 import { chooseAnswer } from '../support/screenActions';
 import { completeFreeMock, completePractice, getTopicQuestionIds } from '../support/storeActions';
 
@@ -17,19 +17,19 @@ describe('today’s plan', () => {
   test('one tap on Home starts 20 questions', async () => {
     await renderApp();
 
-    await press('Today’s plan · 20 questions');
+    await pressControl('Today’s plan · 20 questions');
 
     expect(screen.getByText('1 of 20')).toBeOnTheScreen();
   });
 
   test('an interrupted plan resumes', async () => {
     const app = await renderApp();
-    await press('Today’s plan · 20 questions');
+    await pressControl('Today’s plan · 20 questions');
     await chooseAnswer(app, 'practice', true);
-    await press('Next');
+    await pressControl('Next');
     await restartApp(app);
 
-    await press('Today’s plan · 19 left');
+    await pressControl('Today’s plan · 19 left');
 
     expect(screen.getByText('2 of 20')).toBeOnTheScreen();
   });
@@ -37,7 +37,7 @@ describe('today’s plan', () => {
   test('a finished plan offers 10 more questions', async () => {
     await renderApp({ prepare: practiseTopics(1, 20) });
 
-    await press('Today’s plan is done, 20 answered · Do 10 more');
+    await pressControl('Today’s plan is done, 20 answered · Do 10 more');
 
     expect(screen.getByText('1 of 10')).toBeOnTheScreen();
   });
@@ -55,8 +55,8 @@ describe('mock suggestion', () => {
   test('a free user is offered the free mock', async () => {
     const app = await renderApp({ prepare: practiseTopics(3, 17) });
 
-    await press('Time for a mock, Mock exam 1 · 45 minutes');
-    await press('Start exam');
+    await pressControl('Time for a mock, Mock exam 1 · 45 minutes');
+    await pressControl('Start exam');
 
     expect(app.stores.mock.getState().session.attempt.title).toBe('Mock exam 1');
   });
@@ -104,7 +104,7 @@ describe('readiness', () => {
     await renderApp({ prepare: practiseTopics(3, 14) });
     await openTab('Insights');
 
-    await press(/^Manual Handling, About .* marks to gain$/);
+    await pressControl(/^Manual Handling, About .* marks to gain$/);
 
     expect(screen.getByRole('button', { name: /^Start \d+ questions/ })).toBeOnTheScreen();
   });
@@ -115,8 +115,8 @@ describe('fresh mock', () => {
     const app = await renderApp({ plan: 'lifetime' });
     await openTab('Mocks');
 
-    await press(/^Fresh mock, /);
-    await press('Start exam');
+    await pressControl(/^Fresh mock, /);
+    await pressControl('Start exam');
 
     expect(app.stores.mock.getState().session.attempt).toMatchObject({
       title: 'Fresh mock',
@@ -128,7 +128,7 @@ describe('fresh mock', () => {
     await renderApp();
     await openTab('Mocks');
 
-    await press(/^Fresh mock, .*, Locked$/);
+    await pressControl(/^Fresh mock, .*, Locked$/);
 
     expect(screen.getByRole('heading', { name: 'Revise the whole syllabus' })).toBeOnTheScreen();
   });

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { openMenuItem, openTab, press, renderApp, restartApp } from '../support/renderApp';
+import { openMenuItem, openTab, pressControl, renderApp, restartApp } from '../support/renderApp';
 import { chooseAnswer, startPractice } from '../support/screenActions';
 import { completePractice, getTopicQuestionIds } from '../support/storeActions';
 
@@ -9,22 +9,22 @@ function answerSevenOfTen({ stores }) {
 
 async function openSetup() {
   await openTab('Practice');
-  await press(/^Working at Height, /);
+  await pressControl(/^Working at Height, /);
 }
 
 async function playPractice(app, correctCount) {
   await startPractice();
   for (let index = 0; index < 10; index++) {
     await chooseAnswer(app, 'practice', index < correctCount);
-    await press(index < 9 ? 'Next' : 'See result');
+    await pressControl(index < 9 ? 'Next' : 'See result');
   }
 }
 
 test('the All choice starts every question of the topic', async () => {
   await renderApp();
   await openSetup();
-  await press('All', 'radio');
-  await press('Start 50 questions');
+  await pressControl('All', 'radio');
+  await pressControl('Start 50 questions');
   expect(screen.getByText('1 of 50')).toBeOnTheScreen();
 });
 
@@ -44,7 +44,7 @@ test('the weak questions switch limits the set to the wrong answers', async () =
 test('the weak areas filter lists only weak topics', async () => {
   await renderApp({ prepare: answerSevenOfTen });
   await openTab('Practice');
-  await press('Weak areas · 1', 'radio');
+  await pressControl('Weak areas · 1', 'radio');
   expect(screen.getAllByRole('button', { name: /, 50 questions/ })).toHaveLength(1);
 });
 
@@ -64,7 +64,7 @@ test('the result shows the score and XP', async () => {
 
 test('the result starts a set of the mistakes', async () => {
   await playPractice(await renderApp(), 8);
-  await press(/^Try your mistakes again/);
+  await pressControl(/^Try your mistakes again/);
   expect(screen.getByText('1 of 2')).toBeOnTheScreen();
 });
 
@@ -72,9 +72,9 @@ test('an interrupted practice resumes at its question after a restart', async ()
   const app = await renderApp();
   await startPractice();
   await chooseAnswer(app, 'practice', true);
-  await press('Next');
+  await pressControl('Next');
   await restartApp(app);
-  await press(/^Resume practice/);
+  await pressControl(/^Resume practice/);
   expect(screen.getByText('2 of 10')).toBeOnTheScreen();
 });
 
@@ -90,7 +90,7 @@ test('a flagged question is listed after a restart', async () => {
   const app = await renderApp();
   await startPractice();
   const question = await chooseAnswer(app, 'practice', true);
-  await press('Flag question');
+  await pressControl('Flag question');
   await restartApp(app);
   await openMenuItem('Flagged questions');
   expect(screen.getByText(question.stem)).toBeOnTheScreen();

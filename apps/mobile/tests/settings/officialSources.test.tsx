@@ -2,14 +2,14 @@ import { act, screen } from '@testing-library/react-native';
 import { WebView } from 'react-native-webview';
 import { DeviceWebPage } from '@/services/DeviceWebPage';
 import { createDevice } from '../support/device';
-import { openMenuItem, press, renderApp } from '../support/renderApp';
+import { openMenuItem, pressControl, renderApp } from '../support/renderApp';
 
 async function openHsePage({ isOffline = false } = {}) {
   const device = createDevice({ WebPage: DeviceWebPage });
   device.devSettings.setState({ isOffline });
   await renderApp({ device });
   await openMenuItem('Official sources');
-  await press(/^Construction safety guidance/);
+  await pressControl(/^Construction safety guidance/);
   return device;
 }
 
@@ -38,7 +38,7 @@ test('offline, a link shows the offline message', async () => {
 test('Try again opens the page after reconnection', async () => {
   const { devSettings } = await openHsePage({ isOffline: true });
   await act(async () => devSettings.setState({ isOffline: false }));
-  await press('Try again');
+  await pressControl('Try again');
   expect(getWebViewProps().source).toEqual({ uri: 'https://www.hse.gov.uk/construction/' });
 });
 

@@ -2,7 +2,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { act, screen } from '@testing-library/react-native';
 import { StatusBar } from 'expo-status-bar';
 import { Platform } from 'react-native';
-import { openMenuItem, press, renderApp, restartApp } from '../support/renderApp';
+import { openMenuItem, pressControl, renderApp, restartApp } from '../support/renderApp';
 import { completePractice, getTopicQuestionIds } from '../support/storeActions';
 
 function earnThirtyXp({ stores }) {
@@ -11,13 +11,13 @@ function earnThirtyXp({ stores }) {
 
 async function pickDate(date) {
   await act(async () => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, date));
-  if (Platform.OS === 'ios') await press('Save');
+  if (Platform.OS === 'ios') await pressControl('Save');
 }
 
 test('the dark theme gives a light status bar after a restart', async () => {
   const app = await renderApp();
   await openMenuItem('Settings');
-  await press('Dark', 'radio');
+  await pressControl('Dark', 'radio');
   await restartApp(app);
   expect(screen.UNSAFE_getByType(StatusBar).props.style).toBe('light');
 });
@@ -25,7 +25,7 @@ test('the dark theme gives a light status bar after a restart', async () => {
 test('a picked test date starts the countdown on Home', async () => {
   const app = await renderApp();
   await openMenuItem('Settings');
-  await press('Test date, Not set');
+  await pressControl('Test date, Not set');
   await pickDate(new Date(2027, 0, 19));
   await restartApp(app);
   expect(screen.getByText('9 days to go')).toBeOnTheScreen();
@@ -45,32 +45,32 @@ test.each([
 ])('Reset progress, then "%s"', async (choice, expectedLabel) => {
   await renderApp({ prepare: earnThirtyXp });
   await openMenuItem('Settings');
-  await press(/^Reset progress/);
-  await press(choice);
-  await press('Back');
+  await pressControl(/^Reset progress/);
+  await pressControl(choice);
+  await pressControl('Back');
   expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
 });
 
 test('a reset that cannot be saved says that nothing changed', async () => {
   const app = await renderApp({ prepare: earnThirtyXp });
   await openMenuItem('Settings');
-  await press(/^Reset progress/);
+  await pressControl(/^Reset progress/);
   app.devSettings.setState({ isStorageFull: true });
-  await press('Reset everything');
+  await pressControl('Reset everything');
   expect(screen.getByRole('alert', { name: /nothing changed/ })).toBeOnTheScreen();
 });
 
 test('an exported file imports on another phone', async () => {
   const sourceApp = await renderApp({ prepare: earnThirtyXp });
   await openMenuItem('Settings');
-  await press(/^Export progress/);
+  await pressControl(/^Export progress/);
   screen.unmount();
   const targetApp = await renderApp();
   targetApp.services.fileTransfer.text = sourceApp.services.fileTransfer.text;
   await openMenuItem('Settings');
 
-  await press(/^Import progress/);
-  await press('Replace my progress');
+  await pressControl(/^Import progress/);
+  await pressControl('Replace my progress');
 
   await restartApp(targetApp);
   expect(screen.getByLabelText('Total XP: 30')).toBeOnTheScreen();
@@ -79,8 +79,8 @@ test('an exported file imports on another phone', async () => {
 test('an import previews the file before it changes anything', async () => {
   await renderApp({ prepare: earnThirtyXp });
   await openMenuItem('Settings');
-  await press(/^Export progress/);
-  await press(/^Import progress/);
+  await pressControl(/^Export progress/);
+  await pressControl(/^Import progress/);
   expect(screen.getByLabelText('Answers: 3')).toBeOnTheScreen();
 });
 
@@ -88,14 +88,14 @@ test('importing another kind of file names the cause', async () => {
   const app = await renderApp();
   app.services.fileTransfer.text = 'name,hours\n';
   await openMenuItem('Settings');
-  await press(/^Import progress/);
+  await pressControl(/^Import progress/);
   expect(screen.getByRole('alert', { name: /isn’t a progress file/ })).toBeOnTheScreen();
 });
 
 test('About says who made the content and that the app is independent', async () => {
   await renderApp();
   await openMenuItem('Settings');
-  await press(/^About/);
+  await pressControl(/^About/);
   expect(screen.getByText(/model-written and model-reviewed/)).toBeOnTheScreen();
   expect(screen.getByText(/independent of CITB, CSCS/)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { TYPICAL_HISTORY } from '@/dev/sampleHistory';
-import { openMenuItem, openTab, press, renderApp } from '../support/renderApp';
+import { openMenuItem, openTab, pressControl, renderApp } from '../support/renderApp';
 import { startMock, startPractice } from '../support/screenActions';
 
 const GAME_TITLES = [
@@ -23,7 +23,7 @@ const MENU_TITLES = [
 ];
 
 async function pressInOrder(...names) {
-  for (const name of names) await press(name);
+  for (const name of names) await pressControl(name);
 }
 
 const SCREENS = [
@@ -33,13 +33,13 @@ const SCREENS = [
     title,
     () => pressInOrder(/^Games, /, new RegExp(`^${title}, `), 'Start'),
   ]),
-  ['Menu', () => press('Menu')],
-  ['Search', () => press('Search')],
-  ['Paywall', () => press(/^Ad: /)],
+  ['Menu', () => pressControl('Menu')],
+  ['Search', () => pressControl('Search')],
+  ['Paywall', () => pressControl(/^Ad: /)],
   ['Card', () => pressInOrder(/^Flashcards, /, /^All Topics, /)],
   ['Chapter', () => pressInOrder(/^Study Guide, /, /Planning to prevent falls/)],
   ['Practice question', () => startPractice()],
-  ['Mock navigator', () => startMock().then(() => press(/^All questions/))],
+  ['Mock navigator', () => startMock().then(() => pressControl(/^All questions/))],
 ];
 
 /** Returns the host views that a screen reader offers to activate. */

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, press, pressWithoutDelay, renderApp } from '../support/renderApp';
+import { advanceTime, pressControl, pressWithoutDelay, renderApp } from '../support/renderApp';
 import { chooseAnswer, getShownQuestion, startMock, startPractice } from '../support/screenActions';
 import { answerMockQuestions, startFreeMock } from '../support/storeActions';
 
@@ -43,10 +43,10 @@ test('a double tap on Next in a mock moves one question', async () => {
 test('a double tap on Submit exam does not confirm the submission', async () => {
   await renderApp();
   await startMock();
-  await press(/^All questions/);
+  await pressControl(/^All questions/);
 
   pressWithoutDelay('Submit exam');
-  await press('Submit now');
+  await pressControl('Submit now');
 
   expect(screen.getByText('Submit your exam?')).toBeOnTheScreen();
 });
@@ -55,7 +55,7 @@ test('a double tap on Menu leaves the menu open', async () => {
   await renderApp();
 
   pressWithoutDelay('Menu');
-  await press('Dismiss');
+  await pressControl('Dismiss');
 
   expect(screen.getByRole('link', { name: 'Settings' })).toBeOnTheScreen();
 });
@@ -67,9 +67,9 @@ test('a double tap on Submit now records one mock', async () => {
       answerMockQuestions(stores, 45);
     },
   });
-  await press(/^Resume mock exam/);
-  await press(/^All questions/);
-  await press('Submit exam');
+  await pressControl(/^Resume mock exam/);
+  await pressControl(/^All questions/);
+  await pressControl('Submit exam');
 
   await doubleTap('Submit now');
 

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '@/domain/time';
 import { createDeviceServices } from '@/services/createDeviceServices';
 import { createDevice } from '../support/device';
-import { advanceTime, mountApp, press, renderApp, restartApp } from '../support/renderApp';
+import { advanceTime, mountApp, pressControl, renderApp, restartApp } from '../support/renderApp';
 import { chooseAnswer, startMock, startPractice } from '../support/screenActions';
 import { completePractice, getTopicQuestionIds, startFreeMock } from '../support/storeActions';
 
@@ -22,7 +22,7 @@ afterEach(() => jest.restoreAllMocks());
 test('the app runs on the production services and stores to AsyncStorage', async () => {
   await mountApp({ services: createDeviceServices('https://api.example.test') });
 
-  await press('Start revising');
+  await pressControl('Start revising');
 
   expect(screen.getByLabelText('Total XP: 0')).toBeOnTheScreen();
   expect(await AsyncStorage.getItem('settings')).toContain('"hasCompletedOnboarding":true');
@@ -32,11 +32,11 @@ test('a kill mid-mock keeps the answers and the deadline', async () => {
   const app = await renderApp();
   await startMock();
   await chooseAnswer(app, 'mock', true);
-  await press('Next');
+  await pressControl('Next');
   await chooseAnswer(app, 'mock', false);
 
   await restartApp(app, 10 * MINUTE_MS);
-  await press(/^Resume mock exam/);
+  await pressControl(/^Resume mock exam/);
 
   expect(screen.getByRole('button', { name: 'All questions, 2/50 answered' })).toBeOnTheScreen();
   expect(screen.getByRole('timer', { name: '34:59 left' })).toBeOnTheScreen();
@@ -54,8 +54,8 @@ test('a mock that expired while the app was closed shows its result at launch', 
 test('a mock that expires on another screen shows its result', async () => {
   const app = await renderApp();
   await startMock();
-  await press('Close');
-  await press('Leave and come back');
+  await pressControl('Close');
+  await pressControl('Leave and come back');
 
   await act(async () => app.moveClock(45 * MINUTE_MS));
 
@@ -64,7 +64,7 @@ test('a mock that expires on another screen shows its result', async () => {
 
 test('a mock that expires closes the menu that is open', async () => {
   const app = await renderApp({ prepare: ({ stores }) => startFreeMock(stores) });
-  await press('Menu');
+  await pressControl('Menu');
 
   await act(async () => app.moveClock(45 * MINUTE_MS));
 
@@ -73,7 +73,7 @@ test('a mock that expires closes the menu that is open', async () => {
 
 test('no control is shown until the stores have loaded', async () => {
   const device = createDevice();
-  jest.spyOn(device.disk, 'getItem').mockReturnValue(new Promise(() => {}));
+  jest.spyOn(device.storageBackend, 'getItem').mockReturnValue(new Promise(() => {}));
 
   await mountApp(device);
 
@@ -83,7 +83,7 @@ test('no control is shown until the stores have loaded', async () => {
 test('feedback on an answer shows while its write is still pending', async () => {
   const app = await renderApp();
   await startPractice();
-  jest.spyOn(app.disk, 'setItem').mockReturnValue(new Promise(() => {}));
+  jest.spyOn(app.storageBackend, 'setItem').mockReturnValue(new Promise(() => {}));
 
   const question = await chooseAnswer(app, 'practice', true);
 
@@ -107,7 +107,7 @@ test('Retry saves the answer that failed to write', async () => {
   await chooseAnswer(app, 'practice', true);
   app.devSettings.setState({ isStorageFull: false });
 
-  await press('Retry');
+  await pressControl('Retry');
 
   await restartApp(app);
   expect(screen.getByLabelText('Total XP: 10')).toBeOnTheScreen();
@@ -115,7 +115,7 @@ test('Retry saves the answer that failed to write', async () => {
 
 test('an unreadable value is reported at launch', async () => {
   const device = createDevice();
-  device.disk.values.set('progress1/flags', 'garbled');
+  device.storageBackend.values.set('progress1/flags', 'garbled');
 
   await mountApp(device);
 
@@ -124,10 +124,10 @@ test('an unreadable value is reported at launch', async () => {
 
 test('Try again after a failed read opens the stored progress', async () => {
   const app = await renderApp({ prepare: earnThirtyXp });
-  jest.spyOn(app.disk, 'getItem').mockRejectedValueOnce(new Error('disk I/O error'));
+  jest.spyOn(app.storageBackend, 'getItem').mockRejectedValueOnce(new Error('disk I/O error'));
   await restartApp(app);
 
-  await press('Try again');
+  await pressControl('Try again');
   await advanceTime();
 
   expect(screen.getByLabelText('Total XP: 30')).toBeOnTheScreen();
@@ -141,7 +141,7 @@ test('Try again after a render error returns to Home with the progress', async (
   });
   await startPractice();
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByLabelText('Total XP: 30')).toBeOnTheScreen();
 });

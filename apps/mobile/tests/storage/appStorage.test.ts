@@ -14,7 +14,7 @@ async function createUsedDevice() {
 
 test('actions before the stores have loaded write nothing', async () => {
   const device = await createUsedDevice();
-  const storedValues = new Map(device.disk.values);
+  const storedValues = new Map(device.storageBackend.values);
   const stores = createStores(device.services);
 
   stores.settings.getState().update({ theme: 'light' });
@@ -22,12 +22,12 @@ test('actions before the stores have loaded write nothing', async () => {
   completePractice(stores, getTopicQuestionIds(2, 1), 1);
   await stores.storage.flush();
 
-  expect(device.disk.values).toEqual(storedValues);
+  expect(device.storageBackend.values).toEqual(storedValues);
 });
 
 test('launch reads no record that the summary covers', async () => {
   const device = await createUsedDevice();
-  const getItem = jest.spyOn(device.disk, 'getItem');
+  const getItem = jest.spyOn(device.storageBackend, 'getItem');
 
   await launchStores(device);
 
@@ -37,7 +37,7 @@ test('launch reads no record that the summary covers', async () => {
 
 test('an unreadable summary is rebuilt from the records', async () => {
   const device = await createUsedDevice();
-  device.disk.values.set('progress1/summary', '{"formatVersion":1,"da');
+  device.storageBackend.values.set('progress1/summary', '{"formatVersion":1,"da');
 
   const { stores } = await launchStores(device);
 
@@ -46,18 +46,18 @@ test('an unreadable summary is rebuilt from the records', async () => {
 
 test('an unreadable value survives a later write to its key', async () => {
   const device = await createUsedDevice();
-  device.disk.values.set('progress1/flags', 'garbled');
+  device.storageBackend.values.set('progress1/flags', 'garbled');
   const { stores } = await launchStores(device);
 
   stores.flags.getState().toggle('q-01-002');
   await stores.storage.flush();
 
-  expect(device.disk.values.get('unreadable/progress1/flags/1')).toBe('garbled');
+  expect(device.storageBackend.values.get('unreadable/progress1/flags/1')).toBe('garbled');
 });
 
 test('a value with a newer format version is reported as unreadable', async () => {
   const device = await createUsedDevice();
-  device.disk.values.set('progress1/flags', '{"formatVersion":2,"data":[]}');
+  device.storageBackend.values.set('progress1/flags', '{"formatVersion":2,"data":[]}');
 
   const { stores } = await launchStores(device);
 
@@ -70,7 +70,7 @@ test('an unreadable generation pointer still opens the progress', async () => {
   await stores.replaceProgress([]);
   completePractice(stores, getTopicQuestionIds(1, 3), 3);
   await stores.storage.flush();
-  device.disk.values.set('progressPointer', '');
+  device.storageBackend.values.set('progressPointer', '');
 
   const relaunch = await launchStores(device);
 

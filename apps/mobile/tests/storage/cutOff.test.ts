@@ -91,8 +91,8 @@ async function readSavedWork(stores) {
 /** Returns one entry for each write that a seeded sequence of user actions makes. */
 async function listCutOffs(seed) {
   const random = createSeededRandom(seed);
-  const disk = new RecordingStore();
-  const app = await launchStores(createDevice({ disk }));
+  const storageBackend = new RecordingStore();
+  const app = await launchStores(createDevice({ storageBackend }));
   const actions = createActions(app, random);
   const cutOffs = [];
   for (let actionIndex = 0; actionIndex < ACTION_COUNT; actionIndex++) {
@@ -101,7 +101,7 @@ async function listCutOffs(seed) {
     await app.stores.storage.flush();
     const workAfter = await readSavedWork(app.stores);
     const { clockOffsetMs } = app.devSettings.getState();
-    const snapshots = disk.snapshots.splice(0);
+    const snapshots = storageBackend.snapshots.splice(0);
     cutOffs.push(
       ...snapshots.map((values, index) => ({
         values,
@@ -114,7 +114,7 @@ async function listCutOffs(seed) {
 }
 
 async function restartFrom(values, clockOffsetMs) {
-  const device = createDevice({ disk: new MemoryKeyValueStore(new Map(values)) });
+  const device = createDevice({ storageBackend: new MemoryKeyValueStore(new Map(values)) });
   device.devSettings.setState({ clockOffsetMs });
   return (await launchStores(device)).stores;
 }

@@ -9,7 +9,7 @@ import storedValues from './fixtures/stored-data-1.json';
 async function openFixture(values = storedValues) {
   const entries = Object.entries(values).map(([key, value]) => [key, JSON.stringify(value)]);
   const { stores } = await launchStores(
-    createDevice({ disk: new MemoryKeyValueStore(new Map(entries)) }),
+    createDevice({ storageBackend: new MemoryKeyValueStore(new Map(entries)) }),
   );
   return stores;
 }

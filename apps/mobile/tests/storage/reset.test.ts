@@ -19,11 +19,13 @@ test('reset leaves the progress of a fresh install', async () => {
 
 test('reset deletes every progress key and changes no other value', async () => {
   const { device, stores } = await launchUsedApp();
-  const deviceValues = [...device.disk.values].filter(([key]) => !key.startsWith('progress'));
+  const deviceValues = [...device.storageBackend.values].filter(
+    ([key]) => !key.startsWith('progress'),
+  );
 
   await stores.replaceProgress([]);
 
-  expect([...device.disk.values].filter(([key]) => key !== 'progressPointer')).toEqual(
+  expect([...device.storageBackend.values].filter(([key]) => key !== 'progressPointer')).toEqual(
     deviceValues,
   );
 });

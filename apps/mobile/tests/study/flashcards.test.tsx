@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { library } from '../support/device';
-import { advanceTime, openMenuItem, press, renderApp } from '../support/renderApp';
+import { advanceTime, openMenuItem, pressControl, renderApp } from '../support/renderApp';
 import { completePractice, getTopicQuestionIds } from '../support/storeActions';
 
 const FIRST_QUESTION = library.getQuestion('q-01-001');
@@ -10,7 +10,7 @@ const FIRST_QUESTION = library.getQuestion('q-01-001');
 async function openDeck(title, options = {}) {
   const app = await renderApp(options);
   await openMenuItem('Flashcards');
-  await press(new RegExp(`^${title}, `));
+  await pressControl(new RegExp(`^${title}, `));
   return app;
 }
 
@@ -21,7 +21,7 @@ function openWrongAnswers(cardCount) {
 }
 
 async function pressRepeatedly(name, count) {
-  for (let index = 0; index < count; index++) await press(name);
+  for (let index = 0; index < count; index++) await pressControl(name);
 }
 
 async function swipeCard(translationX, velocityX = 0, finalState = State.END) {
@@ -49,7 +49,7 @@ test('the front shows the stem and hides the answer', async () => {
 test('the flip button shows the answer, explanation and rule', async () => {
   await openDeck('Working at Height');
 
-  await press('Flip to the answer');
+  await pressControl('Flip to the answer');
 
   const answer = FIRST_QUESTION.options[FIRST_QUESTION.correctIndex];
   expect(screen.getByRole('heading', { name: answer })).toBeOnTheScreen();
@@ -92,9 +92,9 @@ test('a cancelled swipe leaves the card unmarked', async () => {
 
 test('undo shows the last card again and removes its mark', async () => {
   const app = await openDeck('Working at Height');
-  await press('Know');
+  await pressControl('Know');
 
-  await press('Undo last card');
+  await pressControl('Undo last card');
 
   expect(screen.getByRole('heading', { name: FIRST_QUESTION.stem })).toBeOnTheScreen();
   expect(getFirstCardBox(app)).toBeUndefined();
@@ -103,9 +103,9 @@ test('undo shows the last card again and removes its mark', async () => {
 test('the deck list shows the counts after going back', async () => {
   await openDeck('Working at Height');
   await pressRepeatedly('Know', 2);
-  await press('Learning');
+  await pressControl('Learning');
 
-  await press('Back');
+  await pressControl('Back');
 
   const name = 'Working at Height, 50 cards · 20 free, 2 know, 1 learning';
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
@@ -149,7 +149,7 @@ test('the summary counts the cards of the round', async () => {
   await openWrongAnswers(3);
 
   await pressRepeatedly('Know', 2);
-  await press('Learning');
+  await pressControl('Learning');
 
   expect(screen.getByLabelText('Know: 2')).toBeOnTheScreen();
   expect(screen.getByLabelText('Learning: 1')).toBeOnTheScreen();
@@ -157,10 +157,10 @@ test('the summary counts the cards of the round', async () => {
 
 test('the summary starts a round of only the learning cards', async () => {
   await openWrongAnswers(3);
-  await press('Know');
+  await pressControl('Know');
   await pressRepeatedly('Learning', 2);
 
-  await press('Go over 2 learning cards');
+  await pressControl('Go over 2 learning cards');
 
   expect(screen.getByText('1 of 2')).toBeOnTheScreen();
 });
@@ -170,18 +170,18 @@ test('the Learning only filter opens a deck on its learning cards', async () => 
     prepare: ({ stores }) => stores.cards.getState().markCard('q-02-005', 'learning'),
   });
   await openMenuItem('Flashcards');
-  await press('Learning only', 'radio');
+  await pressControl('Learning only', 'radio');
 
-  await press(/^Manual Handling, /);
+  await pressControl(/^Manual Handling, /);
 
   expect(screen.getByText('1 of 1')).toBeOnTheScreen();
 });
 
 test('Read aloud speaks the side that is shown', async () => {
   const app = await openDeck('Working at Height');
-  await press('Flip to the answer');
+  await pressControl('Flip to the answer');
 
-  await press('Read aloud');
+  await pressControl('Read aloud');
 
   expect(app.services.speech.currentUtterance.text).toBe('Whenever a fall could injure you');
 });

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
-import { advanceTime, openTab, press, renderApp } from '../support/renderApp';
+import { advanceTime, openTab, pressControl, renderApp } from '../support/renderApp';
 import { completeFreeMock, completePractice, getTopicQuestionIds } from '../support/storeActions';
 
 async function openInsights(prepare) {
@@ -52,7 +52,7 @@ test('lists a topic with 1 of 2 correct without marking it weak', async () => {
 test('Practise opens the setup for that topic', async () => {
   await openInsights(({ stores }) => completePractice(stores, getTopicQuestionIds(2, 2), 1));
 
-  await press('Practise Manual Handling');
+  await pressControl('Practise Manual Handling');
 
   expect(screen.getByRole('button', { name: 'Start 10 questions' })).toBeOnTheScreen();
 });
@@ -65,7 +65,7 @@ test('the calendar marks the days studied this month', async () => {
 test('the calendar goes back to the previous month', async () => {
   await openWithMockCount(30, 12);
 
-  await press('Previous month');
+  await pressControl('Previous month');
 
   expect(screen.getByRole('img', { name: 'Days studied: 30, 31' })).toBeOnTheScreen();
 });
@@ -73,7 +73,7 @@ test('the calendar goes back to the previous month', async () => {
 test('a past mock reopens its result', async () => {
   await openWithMockScores([30, 45]);
 
-  await press('30 out of 50, Mock exam 1 · Sun 10 Jan, Fail');
+  await pressControl('30 out of 50, Mock exam 1 · Sun 10 Jan, Fail');
 
   expect(screen.getByRole('img', { name: '30 out of 50' })).toBeOnTheScreen();
 });
@@ -81,7 +81,7 @@ test('a past mock reopens its result', async () => {
 test('pages through all of 200 mocks', async () => {
   await openWithMockCount(200);
 
-  for (let pageIndex = 1; pageIndex < 10; pageIndex++) await press('Show older mocks');
+  for (let pageIndex = 1; pageIndex < 10; pageIndex++) await pressControl('Show older mocks');
 
   expect(getListedMockCount()).toBe(200);
   expect(screen.queryByRole('button', { name: 'Show older mocks' })).toBeNull();
@@ -89,16 +89,16 @@ test('pages through all of 200 mocks', async () => {
 
 test('shows an error when older mocks cannot be read', async () => {
   const app = await openWithMockCount(21);
-  jest.spyOn(app.disk, 'getItem').mockRejectedValue(new Error('Read failed'));
+  jest.spyOn(app.storageBackend, 'getItem').mockRejectedValue(new Error('Read failed'));
 
-  await press('Show older mocks');
+  await pressControl('Show older mocks');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t load your older mocks/);
 });
 
 test('drops loaded pages when progress is reset', async () => {
   const app = await openWithMockCount(21);
-  await press('Show older mocks');
+  await pressControl('Show older mocks');
 
   await act(() => app.stores.replaceProgress([]));
   await advanceTime();

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { openMenuItem, press, renderApp } from '../support/renderApp';
+import { openMenuItem, pressControl, renderApp } from '../support/renderApp';
 
 test('a sign in the library opens its guidance', async () => {
   await renderApp();
   await openMenuItem('Safety signs');
 
-  await press('Wear ear protection');
+  await pressControl('Wear ear protection');
 
   expect(screen.getByText(/^Put on ear defenders or earplugs/)).toBeOnTheScreen();
 });
@@ -14,7 +14,7 @@ test('the sign library filters by category', async () => {
   await renderApp();
   await openMenuItem('Safety signs');
 
-  await press('Fire', 'radio');
+  await pressControl('Fire', 'radio');
 
   expect(screen.getByRole('heading', { name: 'Fire' })).toBeOnTheScreen();
   expect(screen.queryByRole('heading', { name: 'Mandatory' })).toBeNull();

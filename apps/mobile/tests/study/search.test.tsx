@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { library } from '../support/device';
-import { advanceTime, press, pressWithoutDelay, renderApp } from '../support/renderApp';
+import { advanceTime, pressControl, pressWithoutDelay, renderApp } from '../support/renderApp';
 
 const FREE_QUESTION = library.getQuestion('q-01-002');
 const LOCKED_QUESTION = library.getQuestion('q-15-001');
@@ -13,7 +13,7 @@ function typeQuery(query) {
 
 async function searchFor(query, options = {}) {
   const app = await renderApp(options);
-  await press('Search');
+  await pressControl('Search');
   typeQuery(query);
   await advanceTime(INDEXING_TIMEOUT_MS);
   return app;
@@ -32,7 +32,7 @@ test('accepts typing before the index is built', async () => {
 test('opens a question with its answer', async () => {
   await searchFor(FREE_QUESTION.stem);
 
-  await press(`${FREE_QUESTION.stem}, Question · Working at Height`);
+  await pressControl(`${FREE_QUESTION.stem}, Question · Working at Height`);
 
   const answer = FREE_QUESTION.options[FREE_QUESTION.correctIndex];
   expect(screen.getByRole('radio', { name: `${answer}, right answer` })).toBeOnTheScreen();
@@ -42,7 +42,7 @@ test('opens a question with its answer', async () => {
 test('opens a chapter', async () => {
   await searchFor('planning to prevent falls');
 
-  await press('Planning to prevent falls, Chapter · Working at Height');
+  await pressControl('Planning to prevent falls, Chapter · Working at Height');
 
   expect(screen.getByRole('heading', { name: 'Planning to prevent falls' })).toBeOnTheScreen();
 });
@@ -50,7 +50,7 @@ test('opens a chapter', async () => {
 test('opens a sign', async () => {
   await searchFor('wear ear protection');
 
-  await press('Wear ear protection, Sign · Mandatory');
+  await pressControl('Wear ear protection, Sign · Mandatory');
 
   expect(screen.getByText(/^Put on ear defenders or earplugs/)).toBeOnTheScreen();
 });
@@ -58,7 +58,7 @@ test('opens a sign', async () => {
 test('filters the results by kind', async () => {
   await searchFor('harness');
 
-  await press('Signs', 'radio');
+  await pressControl('Signs', 'radio');
 
   expect(screen.queryByText(/^Question · /)).toBeNull();
 });
@@ -66,7 +66,7 @@ test('filters the results by kind', async () => {
 test('a locked question opens the Paywall', async () => {
   await searchFor('paving slabs Friday');
 
-  await press(`${LOCKED_ROW_NAME}, Locked`);
+  await pressControl(`${LOCKED_ROW_NAME}, Locked`);
 
   expect(screen.getByRole('heading', { name: 'Revise the whole syllabus' })).toBeOnTheScreen();
 });
@@ -82,7 +82,7 @@ test('unlocks the results when premium starts', async () => {
 
 test('hides an open answer when premium expires', async () => {
   const app = await searchFor('paving slabs Friday', { plan: 'monthly' });
-  await press(LOCKED_ROW_NAME);
+  await pressControl(LOCKED_ROW_NAME);
 
   await act(() => app.setEntitlement('expired'));
 

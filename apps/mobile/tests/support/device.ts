@@ -31,14 +31,17 @@ function createFakeLifecycle() {
 }
 
 /** A phone: its storage and fakes outlive any one launch of the app. */
-export function createDevice({ disk = new MemoryKeyValueStore(), ...serviceOverrides } = {}) {
+export function createDevice({
+  storageBackend = new MemoryKeyValueStore(),
+  ...serviceOverrides
+} = {}) {
   const devSettings = createDevSettingsStore();
   devSettings.setState({ timeZone: 'Europe/London', billingBackend: 'fake' });
   const clock = createFakeClock(devSettings);
   let idCount = 0;
   const services = {
     content: bundledContent,
-    keyValueStore: createFillableStore(disk, devSettings),
+    keyValueStore: createFillableStore(storageBackend, devSettings),
     clock,
     random: { getNumber: createSeededRandom('test'), createId: () => `id-${++idCount}` },
     lifecycle: createFakeLifecycle(),
@@ -55,7 +58,7 @@ export function createDevice({ disk = new MemoryKeyValueStore(), ...serviceOverr
     getFontScale: () => 1,
     ...serviceOverrides,
   };
-  return { disk, devSettings, services };
+  return { storageBackend, devSettings, services };
 }
 
 /** Launches the app's logic with no screens. */

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { press } from './renderApp';
+import { pressControl } from './renderApp';
 
 export async function openGame(title) {
-  await press(/^Games, /);
-  await press(new RegExp(`^${title}, `));
+  await pressControl(/^Games, /);
+  await pressControl(new RegExp(`^${title}, `));
 }
 
 export async function startGame(title) {
   await openGame(title);
-  await press('Start');
+  await pressControl('Start');
 }
 
 export function getShownStatement(app) {
@@ -19,6 +19,6 @@ export function getShownStatement(app) {
 
 export async function answerStatement(app, isCorrect) {
   const statement = getShownStatement(app);
-  await press(statement.isTrue === isCorrect ? 'True' : 'False');
+  await pressControl(statement.isTrue === isCorrect ? 'True' : 'False');
   return statement;
 }

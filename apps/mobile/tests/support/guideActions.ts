@@ -6,7 +6,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { LIGHT_COLORS } from '@/constants/theme';
 import { createDevice, library } from './device';
-import { openTab, press } from './renderApp';
+import { openTab, pressControl } from './renderApp';
 
 export const SENTENCES = [
   'Falls kill.',
@@ -84,7 +84,7 @@ export function layOutChapter() {
 
 export async function openFirstChapter() {
   await openTab('Guide');
-  await press(/^(Falls|Căderi), /);
+  await pressControl(/^(Falls|Căderi), /);
   layOutChapter();
 }
 

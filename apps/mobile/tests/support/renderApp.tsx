@@ -46,7 +46,11 @@ export async function renderApp({ device = createDevice(), plan, prepare } = {})
 export async function restartApp(app, downtimeMs = 0) {
   screen.unmount();
   jest.setSystemTime(Date.now() + downtimeMs);
-  return mountApp({ disk: app.disk, devSettings: app.devSettings, services: app.services });
+  return mountApp({
+    storageBackend: app.storageBackend,
+    devSettings: app.devSettings,
+    services: app.services,
+  });
 }
 
 /** Sends the app to the background, where no timer runs, and returns after `durationMs`. */
@@ -62,7 +66,7 @@ export function pressWithoutDelay(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }), PRESS_EVENT);
 }
 
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   pressWithoutDelay(name, role);
   await advanceTime(PRESS_INTERVAL_MS);
 }
@@ -73,6 +77,6 @@ export async function openTab(name) {
 }
 
 export async function openMenuItem(name) {
-  await press('Menu');
-  await press(name, 'link');
+  await pressControl('Menu');
+  await pressControl(name, 'link');
 }

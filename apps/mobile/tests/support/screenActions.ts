@@ -1,5 +1,5 @@
 import { library } from './device';
-import { openTab, press } from './renderApp';
+import { openTab, pressControl } from './renderApp';
 import { getOptionIndex } from './storeActions';
 
 export function getShownQuestion(app, mode) {
@@ -9,24 +9,24 @@ export function getShownQuestion(app, mode) {
 
 export async function chooseAnswer(app, mode, isCorrect) {
   const question = getShownQuestion(app, mode);
-  await press(question.options[getOptionIndex(question, isCorrect)], 'radio');
+  await pressControl(question.options[getOptionIndex(question, isCorrect)], 'radio');
   return question;
 }
 
 export async function startPractice(topicName = 'Working at Height') {
   await openTab('Practice');
-  await press(new RegExp(`^${topicName}, `));
-  await press(/^Start \d+ question/);
+  await pressControl(new RegExp(`^${topicName}, `));
+  await pressControl(/^Start \d+ question/);
 }
 
 export async function startMock() {
   await openTab('Mocks');
-  await press(/^Mock exam 1, /);
-  await press('Start exam');
+  await pressControl(/^Mock exam 1, /);
+  await pressControl('Start exam');
 }
 
 export async function submitMock() {
-  await press(/^All questions/);
-  await press('Submit exam');
-  await press('Submit now');
+  await pressControl(/^All questions/);
+  await pressControl('Submit exam');
+  await pressControl('Submit now');
 }
