@@ -43,3 +43,18 @@ test('official sources', async ({ page }) => {
   await tapControl(page, /^The operatives test/);
   await captureScreen(page, 'sources-offline');
 });
+
+test('a web page that loads slowly and then fails', async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() => {
+    globalThis.devControls.services.WebPage = function StalledWebPage({ onError }) {
+      globalThis.failWebPage = onError;
+      return null;
+    };
+  });
+  await openMenuItem(page, 'Official sources');
+  await tapControl(page, /^The operatives test/);
+  await captureScreen(page, 'sources-loading');
+  await page.evaluate(() => globalThis.failWebPage());
+  await captureScreen(page, 'sources-failed');
+});
