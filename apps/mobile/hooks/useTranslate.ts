@@ -8,11 +8,7 @@ export type TranslateFunction = <Item extends TranslatableItem>(item: Item) => I
 export function useStudyTranslate(): TranslateFunction {
   const getTranslations = useStoreState('content', (state) => state.getTranslations);
   return useCallback(
-    (item) => {
-      const translation = getTranslations().get(item.id);
-      // applyTranslation hashes the item's text, even when it has no translation.
-      return translation ? applyTranslation(item, translation) : item;
-    },
+    (item) => applyTranslation(item, getTranslations().get(item.id)),
     [getTranslations],
   );
 }

@@ -40,6 +40,6 @@ export function applyTranslation<Item extends TranslatableItem>(
   item: Item,
   translation: TranslatedItem | undefined,
 ): Item {
-  if (translation?.sourceHash !== computeSourceHash(item)) return item;
+  if (!translation || translation.sourceHash !== computeSourceHash(item)) return item;
   return { ...item, ...pickTextFields(translation) };
 }

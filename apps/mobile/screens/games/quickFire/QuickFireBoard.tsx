@@ -13,6 +13,7 @@ import {
   type QuickFireRound,
 } from '@/domain/games/quickFire';
 import { getItemAt } from '@/domain/games/round';
+import { getAnswerText } from '@/domain/questionText';
 import { useTranslate } from '@/hooks/useTranslate';
 import { announceText } from '@/services/feedback';
 import { Feedback } from '../round/Feedback';
@@ -26,7 +27,8 @@ export function QuickFireBoard({ round, updateRound }: BoardProps<QuickFireRound
   const translate = useTranslate();
   const { questions, questionIndex, remainingMs, mistake, shuffleSeed } = round;
   const question = getItemAt(questions, questionIndex);
-  const { stem, options, correctIndex, explanation } = translate(question);
+  const translatedQuestion = translate(question);
+  const { stem, explanation } = translatedQuestion;
   const chooseOption = useCallback(
     (optionIndex: number) => updateRound((current) => answerQuestion(current, optionIndex)),
     [updateRound],
@@ -46,7 +48,7 @@ export function QuickFireBoard({ round, updateRound }: BoardProps<QuickFireRound
     <>
       <Feedback
         tone="error"
-        title={`${mistake.chosenIndex === null ? 'Out of time' : 'Not quite'}. Answer: ${options[correctIndex]}`}
+        title={`${mistake.chosenIndex === null ? 'Out of time' : 'Not quite'}. Answer: ${getAnswerText(translatedQuestion)}`}
         text={explanation}
       />
       <Button
