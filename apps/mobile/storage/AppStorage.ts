@@ -2,7 +2,7 @@ import type { KeyValueStore } from './KeyValueStore';
 import { ProgressGenerations } from './ProgressGenerations';
 import { parseValue } from './serialization';
 import type { StorageEntry, StorageKey } from './storageKey';
-import { WriteQueue } from './WriteQueue';
+import { WriteQueue, type PendingWrite } from './WriteQueue';
 
 export interface StorageListener {
   onFlush(isSaved: boolean): void;
@@ -14,6 +14,8 @@ export class AppStorage {
   private readonly queue: WriteQueue;
   private readonly generations: ProgressGenerations;
   private readonly writableScopes = new Set<StorageKey<unknown>['scope']>();
+  /** The progress writes requested during a replacement. They are saved only if it fails. */
+  private deferredWrites: PendingWrite[] | null = null;
 
   constructor(
     private readonly store: KeyValueStore,
@@ -42,14 +44,15 @@ export class AppStorage {
     const text = await this.store.getItem(fullKey);
     if (text === null) return undefined;
     const value = parseValue(text, key.schema);
-    if (value === null) await this.keepUnreadableValue(fullKey, text);
+    if (value === null) await this.backUpUnreadableValue(fullKey, text);
     return value;
   }
 
   /** A null `value` removes the key. `value` is serialized later and must not be mutated. */
   write<Value>(key: StorageKey<Value>, value: Value | null): void {
-    if (this.writableScopes.has(key.scope))
-      this.queue.enqueue({ key: this.getFullKey(key), value });
+    const write = { key: this.getFullKey(key), value };
+    if (this.writableScopes.has(key.scope)) this.queue.enqueue(write);
+    else this.deferredWrites?.push(write);
   }
 
   /** Resolves to true when every requested write is stored. */
@@ -65,12 +68,16 @@ export class AppStorage {
     if (!this.writableScopes.delete('progress')) {
       throw new Error('replaceProgress was called while progress is loading or being replaced');
     }
+    this.deferredWrites = [];
     try {
       if (!(await this.flush())) throw new Error('replaceProgress: an earlier write is not saved');
       await this.generations.replace(entries);
     } catch (error) {
       this.writableScopes.add('progress');
+      for (const write of this.deferredWrites) this.queue.enqueue(write);
       throw error;
+    } finally {
+      this.deferredWrites = null;
     }
     await loadStores();
     this.writableScopes.add('progress');
@@ -80,7 +87,7 @@ export class AppStorage {
     return key.scope === 'progress' ? this.generations.prefix + key.name : key.name;
   }
 
-  private async keepUnreadableValue(fullKey: string, text: string): Promise<void> {
+  private async backUpUnreadableValue(fullKey: string, text: string): Promise<void> {
     for (let copyNumber = 1; ; copyNumber++) {
       const copyKey = `unreadable/${fullKey}/${copyNumber}`;
       const existingText = await this.store.getItem(copyKey);

@@ -4,6 +4,7 @@ import { parseValue, serializeValue } from './serialization';
 import type { StorageEntry } from './storageKey';
 
 const POINTER_KEY = 'progressPointer';
+const FIRST_GENERATION = 1;
 const GENERATION_PATTERN = /^progress(\d+)\//;
 const pointerSchema = z.object({ generation: z.int(), hasObsoleteKeys: z.boolean() });
 
@@ -13,7 +14,7 @@ function getPrefix(generation: number): string {
 
 /** Keeps progress under a numbered key prefix, so that one write replaces all of it. */
 export class ProgressGenerations {
-  private generation = 1;
+  private generation = FIRST_GENERATION;
 
   constructor(private readonly store: KeyValueStore) {}
 
@@ -27,26 +28,35 @@ export class ProgressGenerations {
     if (pointerText === null) return;
     const pointer = parseValue(pointerText, pointerSchema);
     this.generation = pointer?.generation ?? (await this.findOldestGeneration());
-    if (pointer?.hasObsoleteKeys) await this.finishReplacement();
+    if (pointer?.hasObsoleteKeys) await this.removeObsoleteKeys();
   }
 
   /** Rejects, with the current generation intact, when a write before the switch fails. */
   async replace(entries: readonly StorageEntry[]): Promise<void> {
     await this.removeOtherGenerations();
+    // After a kill before the switch, this makes the next launch remove the partial generation.
+    await this.writePointer({ generation: this.generation, hasObsoleteKeys: true });
     const generation = this.generation + 1;
-    for (const { key, value } of entries) {
-      await this.store.setItem(getPrefix(generation) + key.name, serializeValue(value));
+    try {
+      for (const { key, value } of entries) {
+        await this.store.setItem(getPrefix(generation) + key.name, serializeValue(value));
+      }
+      await this.writePointer({ generation, hasObsoleteKeys: true });
+      this.generation = generation;
+    } finally {
+      await this.removeObsoleteKeys();
     }
-    await this.store.setItem(POINTER_KEY, serializeValue({ generation, hasObsoleteKeys: true }));
-    this.generation = generation;
-    await this.finishReplacement();
   }
 
-  private async finishReplacement(): Promise<void> {
+  private writePointer(pointer: z.infer<typeof pointerSchema>): Promise<void> {
+    return this.store.setItem(POINTER_KEY, serializeValue(pointer));
+  }
+
+  /** Never rejects. */
+  private async removeObsoleteKeys(): Promise<void> {
     try {
       await this.removeOtherGenerations();
-      const pointer = { generation: this.generation, hasObsoleteKeys: false };
-      await this.store.setItem(POINTER_KEY, serializeValue(pointer));
+      await this.writePointer({ generation: this.generation, hasObsoleteKeys: false });
     } catch {
       // hasObsoleteKeys stays true, so the next launch repeats the removal.
     }
@@ -61,8 +71,11 @@ export class ProgressGenerations {
 
   /** A newer generation than the oldest can be an import that never completed. */
   private async findOldestGeneration(): Promise<number> {
-    const keys = await this.store.getAllKeys();
-    const generations = new Set(keys.flatMap((key) => GENERATION_PATTERN.exec(key)?.[1] ?? []));
-    return generations.size > 0 ? Math.min(...[...generations].map(Number)) : 1;
+    const generations = new Set<number>();
+    for (const key of await this.store.getAllKeys()) {
+      const match = GENERATION_PATTERN.exec(key);
+      if (match) generations.add(Number(match[1]));
+    }
+    return generations.size > 0 ? Math.min(...generations) : FIRST_GENERATION;
   }
 }
