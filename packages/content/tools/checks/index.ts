@@ -11,6 +11,7 @@ import { checkMockDifficulty, checkMockExamCount } from './mockExams';
 import { checkArtwork, checkImageAndGameIds, checkPacks } from './references';
 import { checkSortThePpe } from './sortThePpe';
 import { checkTranslations } from './translations';
+import { checkWhitespace } from './whitespace';
 import { checkFillInRules, checkStatements } from './wordGames';
 
 const RULE_CHECKS = [
@@ -23,6 +24,7 @@ const RULE_CHECKS = [
   checkMockExamCount,
   checkMockDifficulty,
   checkLengths,
+  checkWhitespace,
   checkNearDuplicates,
   checkRepeatedExplanations,
   checkRepeatedOptions,

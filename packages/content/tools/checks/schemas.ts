@@ -15,6 +15,8 @@ const languageSchema = schemas.translationPackSchema
   .pick({ code: true, name: true, version: true })
   .extend({ englishName: z.string().min(1), items: z.array(z.unknown()) });
 
+const identifiedItemSchema = z.object({ id: z.union([z.string(), z.number()]) });
+
 export function checkSchemas(content: Content): Fault[] {
   const { games } = content;
   return [
@@ -40,9 +42,10 @@ export function checkSchemas(content: Content): Fault[] {
 }
 
 /** An item without an `id` is named by `collectionName` and its index. */
-function checkItems(collectionName: string, items: object[], schema: z.ZodType): Fault[] {
+function checkItems(collectionName: string, items: unknown[], schema: z.ZodType): Fault[] {
   return items.flatMap((item, index) => {
-    const itemId = 'id' in item ? `${collectionName}/${item.id}` : `${collectionName}[${index}]`;
+    const id = identifiedItemSchema.safeParse(item).data?.id;
+    const itemId = id ? `${collectionName}/${id}` : `${collectionName}[${index}]`;
     const issues = schema.safeParse(item).error?.issues ?? [];
     return issues.map(({ path, message }) => ({
       itemId,

@@ -20,6 +20,11 @@ it('reports a schema violation by item id and field', () => {
   ]);
 });
 
+it('reports an item that is not an object by its index', () => {
+  const questions = JSON.parse('[null]');
+  expect(checkSchemas(createContent({ questions }))).toMatchObject([{ itemId: 'questions[0]' }]);
+});
+
 it('reports a core topic of 49 questions', () => {
   const questions = createQuestionBank().slice(1);
   expect(checkTopicCounts(createContent({ questions }))).toContainEqual({
