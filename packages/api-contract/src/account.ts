@@ -16,12 +16,6 @@ export const tokenResponseSchema = z.object({
   refresh_token: z.string(),
 });
 
-/** RFC 6749 section 5.2. Only `invalid_grant` means that the session has ended. */
-export const oauthErrorSchema = z.object({
-  error: z.string(),
-  error_description: z.string().optional(),
-});
-
 export const accountResponseSchema = z.object({ userId: z.string(), email: z.string() });
 
 export type PageTheme = z.infer<typeof pageThemeSchema>;

@@ -23,8 +23,8 @@ export function findCaseStudyFaults(questions: Question[]): PackFault[] {
       faults.push({ itemId: id, field: 'caseStudyId', message });
     }
   }
-  for (const caseStudyId of findBrokenCaseStudyIds(questions)) {
-    const message = describeBrokenCaseStudy(caseStudyId);
+  for (const caseStudyId of findMalformedCaseStudyIds(questions)) {
+    const message = describeMalformedCaseStudy(caseStudyId);
     faults.push({ itemId: caseStudyId, field: 'caseStudyId', message });
   }
   return faults;
@@ -44,9 +44,11 @@ export function findMockExamFaults(mockExams: MockExam[], questions: Question[])
       else messages.push(`Unknown question "${questionId}"`);
 
       const otherMockExamId = mockExamIdByQuestionId.get(questionId);
-      if (otherMockExamId)
+      if (otherMockExamId) {
         messages.push(`Question "${questionId}" is already in ${otherMockExamId}`);
-      else mockExamIdByQuestionId.set(questionId, mockExam.id);
+      } else {
+        mockExamIdByQuestionId.set(questionId, mockExam.id);
+      }
     }
     // An unknown question also skews every count, so only the cause is reported.
     if (mockQuestions.length === mockExam.questionIds.length) {
@@ -57,7 +59,7 @@ export function findMockExamFaults(mockExams: MockExam[], questions: Question[])
 }
 
 function describeCompositionFaults(mockQuestions: Question[], coreTopicIds: number[]): string[] {
-  const messages = findBrokenCaseStudyIds(mockQuestions).map(describeBrokenCaseStudy);
+  const messages = findMalformedCaseStudyIds(mockQuestions).map(describeMalformedCaseStudy);
   const coreCount = mockQuestions.filter(isCore).length;
   if (coreCount !== MOCK_CORE_QUESTION_COUNT) {
     messages.push(
@@ -76,7 +78,7 @@ function describeCompositionFaults(mockQuestions: Question[], coreTopicIds: numb
   return messages;
 }
 
-function findBrokenCaseStudyIds(questions: Question[]): string[] {
+function findMalformedCaseStudyIds(questions: Question[]): string[] {
   const ids = questions.map((question) => question.caseStudyId);
   return uniq(ids.filter((id) => id !== undefined)).filter((caseStudyId) => {
     const count = ids.filter((id) => id === caseStudyId).length;
@@ -85,7 +87,7 @@ function findBrokenCaseStudyIds(questions: Question[]): string[] {
   });
 }
 
-function describeBrokenCaseStudy(caseStudyId: string): string {
+function describeMalformedCaseStudy(caseStudyId: string): string {
   return `Case study "${caseStudyId}" must have exactly ${CASE_STUDY_QUESTION_COUNT} consecutive questions`;
 }
 

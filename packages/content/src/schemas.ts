@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MOCK_QUESTION_COUNT } from './mockRules';
 
 const textSchema = z.string().trim().min(1);
 const idSchema = z.string().regex(/^[a-z0-9-]{1,64}$/);
@@ -42,7 +43,7 @@ export const questionSchema = z
 export const mockExamSchema = z.strictObject({
   id: idSchema,
   title: textSchema,
-  questionIds: z.array(idSchema).length(50),
+  questionIds: z.array(idSchema).length(MOCK_QUESTION_COUNT),
   isFree: z.boolean(),
 });
 

@@ -32,7 +32,7 @@ export interface BundledLanguage {
   /** The language's name in that language. */
   name: string;
   englishName: string;
-  /** Version of the full pack that the bundled subset was cut from. */
+  /** Version of the full pack that the bundled subset was taken from. */
   version: number;
   /** Returns the translations of the free topics. */
   loadPack(): TranslationPack;

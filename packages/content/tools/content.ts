@@ -46,13 +46,13 @@ type EnglishContent = Omit<Content, 'languages'>;
 const LANGUAGE_FILE_NAME = 'language.json';
 const GLOSSARY_FILE_NAME = 'glossary.json';
 
-export function readContent(dataDirectory = DATA_DIRECTORY): Content {
-  return { ...readEnglishContent(dataDirectory), languages: readLanguages(dataDirectory) };
+export function readContent(): Content {
+  return { ...readEnglishContent(), languages: readLanguages() };
 }
 
 /** A missing collection reads as empty, and is reported by the count checks. */
-export function readEnglishContent(dataDirectory = DATA_DIRECTORY): EnglishContent {
-  const englishDirectory = path.join(dataDirectory, 'en');
+export function readEnglishContent(): EnglishContent {
+  const englishDirectory = path.join(DATA_DIRECTORY, 'en');
   return {
     metadata: readJson(path.join(englishDirectory, 'pack.json')),
     topics: readJson(path.join(englishDirectory, 'topics.json'), []),
@@ -61,7 +61,7 @@ export function readEnglishContent(dataDirectory = DATA_DIRECTORY): EnglishConte
     mockExams: readJson(path.join(englishDirectory, 'mock-exams.json'), []),
     chapters: readItems(path.join(englishDirectory, 'guide')),
     images: readJson(path.join(englishDirectory, 'images.json'), []),
-    svgByImageId: readSvgs(path.join(dataDirectory, 'images')),
+    svgByImageId: readSvgs(path.join(DATA_DIRECTORY, 'images')),
     games: readGames(path.join(englishDirectory, 'games')),
   };
 }
@@ -103,13 +103,13 @@ function readGames(directory: string): GameContent {
   };
 }
 
-function readLanguages(dataDirectory: string): Language[] {
-  return listFiles(dataDirectory, `${path.sep}${LANGUAGE_FILE_NAME}`).map((filePath) => {
+function readLanguages(): Language[] {
+  return listFiles(DATA_DIRECTORY, `${path.sep}${LANGUAGE_FILE_NAME}`).map((filePath) => {
     const code = path.dirname(filePath);
     return {
-      ...readJson<Omit<Language, 'code' | 'items'>>(path.join(dataDirectory, filePath)),
+      ...readJson<Omit<Language, 'code' | 'items'>>(path.join(DATA_DIRECTORY, filePath)),
       code,
-      items: readItems(path.join(dataDirectory, code)),
+      items: readItems(path.join(DATA_DIRECTORY, code)),
     };
   });
 }

@@ -14,16 +14,16 @@ import type { Content } from './content';
 /** Returns the measured figures as lines for the console. */
 export function formatFigures(content: Content): string[] {
   const { questions, chapters, mockExams, games, languages } = content;
-  const images = countImages(content);
+  const imageCounts = countImages(content);
   const cue = scoreCue(questions);
   const positionScores = OPTION_INDEXES.map((index) =>
     formatPercent(scorePosition(questions, index)),
   );
   return [
-    `Questions: ${questions.length}, ${images.illustratedQuestions} with an image; mock exams: ${mockExams.length}`,
-    `Explanations: ${formatSpread(questions.map(({ explanation }) => countWords(explanation)))} words`,
-    `Chapters: ${chapters.length}, of ${formatSpread(chapters.map(countChapterWords))} words`,
-    `Images: ${images.safetySigns} safety signs, ${images.pictograms} pictograms, ${images.diagrams} diagrams`,
+    `Questions: ${questions.length}, ${imageCounts.illustratedQuestionCount} with an image; mock exams: ${mockExams.length}`,
+    `Explanations: ${formatMinMax(questions.map(({ explanation }) => countWords(explanation)))} words`,
+    `Chapters: ${chapters.length}, of ${formatMinMax(chapters.map(countChapterWords))} words`,
+    `Images: ${imageCounts.safetySignCount} safety signs, ${imageCounts.pictogramCount} pictograms, ${imageCounts.diagramCount} diagrams`,
     `Correct answer by position: ${positionScores.join(', ')}`,
     ...Object.entries(LENGTH_STRATEGIES).map(([name, strategy]) => {
       const topicMaximum = Math.max(
@@ -46,6 +46,6 @@ function formatPercent(percent: number): string {
   return `${percent.toFixed(1)}%`;
 }
 
-function formatSpread(values: number[]): string {
+function formatMinMax(values: number[]): string {
   return `${Math.min(...values)} to ${Math.max(...values)}`;
 }

@@ -38,10 +38,10 @@ export function writeFileIfChanged(filePath: string, text: string): void {
 }
 
 /** Returns sorted paths relative to `directory`, including subdirectories; [] if it is missing. */
-export function listFiles(directory: string, extension: string): string[] {
+export function listFiles(directory: string, suffix: string): string[] {
   if (!fs.existsSync(directory)) return [];
   return fs
     .readdirSync(directory, { recursive: true, encoding: 'utf8' })
-    .filter((filePath) => filePath.endsWith(extension))
+    .filter((filePath) => filePath.endsWith(suffix))
     .sort();
 }

@@ -1,2 +1,2 @@
-export { buildPacks, listImageIds } from './packs';
+export { buildPacks } from './packs';
 export { publishPack } from './publishing';

@@ -16,11 +16,6 @@ export function buildPacks(content = readContent()): Pack[] {
   ];
 }
 
-/** Returns the ids that a question's or chapter's `imageRef` may hold. */
-export function listImageIds(content = readContent()): string[] {
-  return content.images.map((image) => image.id);
-}
-
 export function buildTranslationPack({ code, name, version, items }: Language): TranslationPack {
   return { formatVersion: PACK_FORMAT_VERSION, kind: 'translation', code, name, version, items };
 }

@@ -31,32 +31,32 @@ export function checkTopicCounts({ topics, questions, chapters }: Content): Faul
 export function checkImageCounts(content: Content): Fault[] {
   const counts = countImages(content);
   return [
-    ...checkValue('images', 'safety sign count', counts.safetySigns, SAFETY_SIGN_COUNT),
-    ...checkValue('images', 'hazard pictogram count', counts.pictograms, PICTOGRAM_COUNT),
-    ...checkValue('images', 'diagram count', counts.diagrams, DIAGRAM_COUNT),
+    ...checkValue('images', 'safety sign count', counts.safetySignCount, SAFETY_SIGN_COUNT),
+    ...checkValue('images', 'hazard pictogram count', counts.pictogramCount, PICTOGRAM_COUNT),
+    ...checkValue('images', 'diagram count', counts.diagramCount, DIAGRAM_COUNT),
     ...checkValue(
       'questions',
       'imageRef count',
-      counts.illustratedQuestions,
+      counts.illustratedQuestionCount,
       ILLUSTRATED_QUESTION_COUNT,
     ),
   ];
 }
 
 interface ImageCounts {
-  safetySigns: number;
-  pictograms: number;
-  diagrams: number;
-  illustratedQuestions: number;
+  safetySignCount: number;
+  pictogramCount: number;
+  diagramCount: number;
+  illustratedQuestionCount: number;
 }
 
 export function countImages({ images, questions }: Content): ImageCounts {
   const signs = images.filter((image) => image.kind === 'sign');
-  const pictograms = signs.filter((sign) => sign.category === 'substance').length;
+  const pictogramCount = signs.filter((sign) => sign.category === 'substance').length;
   return {
-    safetySigns: signs.length - pictograms,
-    pictograms,
-    diagrams: images.length - signs.length,
-    illustratedQuestions: questions.filter((question) => question.imageRef).length,
+    safetySignCount: signs.length - pictogramCount,
+    pictogramCount,
+    diagramCount: images.length - signs.length,
+    illustratedQuestionCount: questions.filter((question) => question.imageRef).length,
   };
 }

@@ -18,7 +18,7 @@ export function checkNearDuplicates({ questions }: Content): Fault[] {
   const faults: Fault[] = [];
   for (const [index, { question, keywords }] of entries.entries()) {
     for (const earlier of entries.slice(0, index)) {
-      if (showDifferentImages(question, earlier.question)) continue;
+      if (hasDifferentImages(question, earlier.question)) continue;
       const similarity = computeJaccardIndex(keywords, earlier.keywords);
       if (similarity >= NEAR_DUPLICATE_SIMILARITY) {
         const message = `Near-duplicate of ${earlier.question.id} (similarity ${similarity.toFixed(2)})`;
@@ -56,7 +56,7 @@ function splitWords(text: string): string[] {
   return text.toLowerCase().match(/[a-z0-9]+/g) ?? [];
 }
 
-function showDifferentImages(first: Question, second: Question): boolean {
+function hasDifferentImages(first: Question, second: Question): boolean {
   return Boolean(first.imageRef && second.imageRef) && first.imageRef !== second.imageRef;
 }
 

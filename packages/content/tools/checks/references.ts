@@ -2,7 +2,7 @@ import { findPackFaults, type PackBaseline } from '../../src/packRules';
 import { findDuplicateIdFaults } from '../../src/packRulesCommon';
 import type { Content } from '../content';
 import type { Fault } from '../faults';
-import { buildPacks, listImageIds } from '../packs';
+import { buildPacks } from '../packs';
 
 /** Applies the rules that the server applies when a pack is published. */
 export function checkPacks(content: Content): Fault[] {
@@ -10,7 +10,7 @@ export function checkPacks(content: Content): Fault[] {
     questionIds: content.questions.map((question) => question.id),
     chapterIds: content.chapters.map((chapter) => chapter.id),
     mockExamIds: content.mockExams.map((mockExam) => mockExam.id),
-    imageIds: listImageIds(content),
+    imageIds: content.images.map((image) => image.id),
     questions: content.questions,
   };
   return buildPacks(content).flatMap((pack) =>

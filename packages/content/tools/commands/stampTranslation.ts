@@ -21,9 +21,8 @@ function findLanguageFile(argument: string): string {
 }
 
 const englishItems = listTranslatableItems(readEnglishContent());
-for (const filePath of fileArguments.length > 0
-  ? fileArguments.map(findLanguageFile)
-  : languageFiles) {
+const filePaths = fileArguments.length > 0 ? fileArguments.map(findLanguageFile) : languageFiles;
+for (const filePath of filePaths) {
   const drafts = readJson<DraftTranslation[]>(filePath);
   const unstampedCount = drafts.filter((draft) => !draft.sourceHash).length;
   if (unstampedCount > 0) writeJson(filePath, stampTranslations(drafts, englishItems));
