@@ -2,6 +2,7 @@ import type { Question } from '@hardhat-ready/content';
 import { createSeededRandom, shuffleItems } from './random';
 
 export type AttemptMode = 'practice' | 'mock';
+export type FinishedState = 'submitted' | 'expired' | 'abandoned';
 
 export interface Answer {
   questionId: string;
@@ -25,7 +26,7 @@ export interface Attempt {
   score: number;
   total: number;
   passed: boolean | null;
-  state: 'inProgress' | 'submitted' | 'expired' | 'abandoned';
+  state: 'inProgress' | FinishedState;
   /** One entry for each question, in presentation order. */
   answers: Answer[];
 }

@@ -128,7 +128,7 @@ export function isAttemptRecorded(summary: HistorySummary, attempt: Attempt): bo
 /** Returns `summary` with the answers and XP of the practice in progress added. */
 export function includePractice(summary: HistorySummary, practice: Attempt | null): HistorySummary {
   if (!practice || isAttemptRecorded(summary, practice)) return summary;
-  // Returning the same object spares the screen that starts a practice a re-render.
+  // Returning the same object avoids a re-render when a practice starts.
   if (countAnswered(practice) === 0) return summary;
   return applyAttempt(summary, practice);
 }

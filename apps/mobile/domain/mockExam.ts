@@ -1,5 +1,5 @@
 import { MOCK_QUESTION_COUNT } from '@hardhat-ready/content';
-import type { Attempt } from './attempt';
+import type { Attempt, FinishedState } from './attempt';
 import { groupItems } from './collections';
 import type { ContentLibrary } from './contentLibrary';
 import { SECOND_MS } from './time';
@@ -35,7 +35,7 @@ export function getRemainingSeconds(timer: MockTimer): number {
 export function finishMockAttempt(
   attempt: Attempt,
   timer: MockTimer,
-  state: 'submitted' | 'expired' | 'abandoned',
+  state: FinishedState,
 ): Attempt {
   return {
     ...attempt,
@@ -52,7 +52,7 @@ export interface TopicScore {
   total: number;
 }
 
-/** Returns the score of each topic in `attempt`, lowest share first. */
+/** Returns the score of each topic in `attempt`, lowest ratio of `score` to `total` first. */
 export function getTopicScores(attempt: Attempt, library: ContentLibrary): TopicScore[] {
   const answersByTopic = groupItems(
     attempt.answers.filter(({ questionId }) => library.hasQuestion(questionId)),

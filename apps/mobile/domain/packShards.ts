@@ -3,16 +3,20 @@ const SHARD_LENGTH_LIMIT = 32_000;
 
 /** Sorts `items` by id and splits them into shards. Related items share an id prefix. */
 export function splitIntoShards<Item extends { id: string }>(items: readonly Item[]): Item[][] {
+  const sortedItems = [...items].sort((first, second) => (first.id < second.id ? -1 : 1));
   const shards: Item[][] = [];
-  let shardLength = Infinity;
-  for (const item of [...items].sort((first, second) => (first.id < second.id ? -1 : 1))) {
+  let shard: Item[] = [];
+  let shardLength = 0;
+  for (const item of sortedItems) {
+    shard.push(item);
+    shardLength += JSON.stringify(item).length;
     if (shardLength >= SHARD_LENGTH_LIMIT) {
-      shards.push([]);
+      shards.push(shard);
+      shard = [];
       shardLength = 0;
     }
-    shards.at(-1)?.push(item);
-    shardLength += JSON.stringify(item).length;
   }
+  if (shard.length > 0) shards.push(shard);
   return shards;
 }
 

@@ -1,5 +1,6 @@
 import type { ManifestEntry } from '@hardhat-ready/api-contract';
 import { PACK_FORMAT_VERSION, type BundledContent } from '@hardhat-ready/content';
+import { ENGLISH_LANGUAGE_CODE } from './settings';
 
 export const QUESTION_PACK_CODE = 'en-questions';
 export const GUIDE_PACK_CODE = 'en-guide';
@@ -7,7 +8,7 @@ export const GUIDE_PACK_CODE = 'en-guide';
 /** In update order: a new question can link to a new chapter. */
 export const ENGLISH_PACK_CODES = [GUIDE_PACK_CODE, QUESTION_PACK_CODE];
 
-const LANGUAGE_CODE_PATTERN = /^(?!en$)[a-z]{2,3}$/;
+const LANGUAGE_CODE_PATTERN = /^[a-z]{2,3}$/;
 
 export interface PackId {
   code: string;
@@ -26,7 +27,9 @@ export function isSupportedPack({ kind, code, formatVersion }: ManifestEntry): b
   if (formatVersion !== PACK_FORMAT_VERSION) return false;
   if (kind === 'questions') return code === QUESTION_PACK_CODE;
   if (kind === 'guide') return code === GUIDE_PACK_CODE;
-  return kind === 'translation' && LANGUAGE_CODE_PATTERN.test(code);
+  return (
+    kind === 'translation' && code !== ENGLISH_LANGUAGE_CODE && LANGUAGE_CODE_PATTERN.test(code)
+  );
 }
 
 /** The version that a download must exceed. It is 0 for a language, which is bundled in part. */

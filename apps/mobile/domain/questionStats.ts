@@ -79,8 +79,7 @@ export interface TopicProgress {
   questionCount: number;
   /** Distinct questions answered. */
   seenCount: number;
-  answerCount: number;
-  /** Null when `answerCount` is 0. */
+  /** Null when `seenCount` is 0. */
   accuracy: number | null;
   isWeak: boolean;
 }
@@ -104,5 +103,5 @@ export function getTopicProgress(
     accuracy !== null &&
     accuracy < WEAK_ACCURACY_LIMIT &&
     seenCount >= WEAK_TOPIC_MIN_QUESTION_COUNT;
-  return { questionCount: topicQuestions.length, seenCount, answerCount, accuracy, isWeak };
+  return { questionCount: topicQuestions.length, seenCount, accuracy, isWeak };
 }

@@ -8,6 +8,7 @@ const MULTIPLIER = 48_271;
 export function createSeededRandom(seed: string): RandomFunction {
   let state = 1;
   for (const character of seed) {
+    // A state of 0 would stay 0, so it is replaced by 1.
     state = ((state + character.charCodeAt(0)) * MULTIPLIER) % MODULUS || 1;
   }
   return () => {

@@ -7,6 +7,7 @@ import {
 } from '@hardhat-ready/content';
 import type { ContentLibrary } from './contentLibrary';
 import { isUnlocked } from './entitlement';
+import { getParagraphs } from './guide';
 import { getAnswerText } from './questionText';
 import type { Translations } from './translations';
 
@@ -32,15 +33,15 @@ export interface SearchSources {
   isPremium: boolean;
 }
 
-function getQuestionText(question: Question): SearchText {
+function getQuestionSearchText(question: Question): SearchText {
   return { title: question.stem, body: `${getAnswerText(question)} ${question.explanation}` };
 }
 
-function getChapterText({ title, body, keyPoints }: GuideChapter): SearchText {
-  return { title, body: [...body, ...keyPoints].join(' ') };
+function getChapterSearchText(chapter: GuideChapter): SearchText {
+  return { title: chapter.title, body: getParagraphs(chapter).join(' ') };
 }
 
-function getSignText({ meaning, description, guidance }: Sign): SearchText {
+function getSignSearchText({ meaning, description, guidance }: Sign): SearchText {
   return { title: meaning, body: `${description} ${guidance}` };
 }
 
@@ -66,14 +67,25 @@ export function* generateSearchDocuments(sources: SearchSources): Generator<Sear
     return { id: item.id, kind, isLocked, title, body };
   }
 
-  for (const sign of sources.loadSigns()) yield createDocument('sign', sign, getSignText, false);
+  for (const sign of sources.loadSigns())
+    yield createDocument('sign', sign, getSignSearchText, false);
   for (const topic of library.topics) {
     for (const chapter of library.getChapters(topic.id)) {
-      yield createDocument('chapter', chapter, getChapterText, !isUnlocked(chapter, isPremium));
+      yield createDocument(
+        'chapter',
+        chapter,
+        getChapterSearchText,
+        !isUnlocked(chapter, isPremium),
+      );
     }
     for (const { id } of library.getTopicQuestions(topic.id)) {
       const question = library.getQuestion(id);
-      yield createDocument('question', question, getQuestionText, !isUnlocked(topic, isPremium));
+      yield createDocument(
+        'question',
+        question,
+        getQuestionSearchText,
+        !isUnlocked(topic, isPremium),
+      );
     }
   }
 }

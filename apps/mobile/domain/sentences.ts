@@ -27,13 +27,14 @@ const ABBREVIATIONS_BY_LANGUAGE: Record<string, Abbreviations> = {
   },
 };
 
-const SENTENCE_END = /([.!?…]+["'”’»)]*)\s+/g;
-const OPENING_PUNCTUATION = /^["'“‘„«(]+/;
+const SENTENCE_END_PATTERN = /([.!?…]+["'”’»)]*)\s+/g;
+const OPENING_PUNCTUATION_PATTERN = /^["'“‘„«(]+/;
 
 function continuesSentence(word: string, nextCharacter: string, languageCode: string): boolean {
-  if (nextCharacter !== nextCharacter.toUpperCase()) return true;
+  const isNextLowerCase = nextCharacter !== nextCharacter.toUpperCase();
+  if (isNextLowerCase) return true;
   if (!word.endsWith('.')) return false;
-  const stem = word.slice(0, -1).replace(OPENING_PUNCTUATION, '').toLowerCase();
+  const stem = word.slice(0, -1).replace(OPENING_PUNCTUATION_PATTERN, '').toLowerCase();
   return [COMMON_ABBREVIATIONS, ABBREVIATIONS_BY_LANGUAGE[languageCode]].some(
     (abbreviations) =>
       abbreviations?.always.includes(stem) ||
@@ -45,7 +46,9 @@ function continuesSentence(word: string, nextCharacter: string, languageCode: st
 export function splitSentences(text: string, languageCode: string): TextRange[] {
   const sentences: TextRange[] = [];
   let start = 0;
-  for (const { 0: separator, 1: punctuation = '', index } of text.matchAll(SENTENCE_END)) {
+  for (const match of text.matchAll(SENTENCE_END_PATTERN)) {
+    const [separator, punctuation = ''] = match;
+    const { index } = match;
     const end = index + punctuation.length;
     const nextStart = index + separator.length;
     const word = text.slice(text.lastIndexOf(' ', index) + 1, end);

@@ -14,13 +14,13 @@ export interface SpeechVoice {
 }
 
 /** Android's voices that need a connection, and the robotic and novelty voices of iOS. */
-const LAST_RESORT_IDENTIFIER = /network|eloquence|speech\.synthesis\.voice/;
-const BRITISH_TAG = /[-_]GB/i;
+const FALLBACK_IDENTIFIER_PATTERN = /network|eloquence|speech\.synthesis\.voice/;
+const BRITISH_TAG_PATTERN = /[-_]GB/i;
 
 function scoreVoice({ identifier, language, isEnhanced }: SpeechVoice): number {
   return (
-    (LAST_RESORT_IDENTIFIER.test(identifier) ? 0 : 4) +
-    (BRITISH_TAG.test(language) ? 2 : 0) +
+    (FALLBACK_IDENTIFIER_PATTERN.test(identifier) ? 0 : 4) +
+    (BRITISH_TAG_PATTERN.test(language) ? 2 : 0) +
     (isEnhanced ? 1 : 0)
   );
 }

@@ -6,7 +6,8 @@ import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 /** A calendar date as YYYY-MM-DD. String order is date order. */
 export type LocalDate = string;

@@ -36,18 +36,19 @@ export const attemptSchema: z.ZodType<Attempt> = z
     'score and total must match answers',
   );
 
-export interface PracticeSession {
+/** An attempt in progress, with the index of the question on screen. */
+export interface AttemptSession {
   attempt: Attempt;
   questionIndex: number;
 }
 
-export interface MockSession extends PracticeSession {
+export interface MockSession extends AttemptSession {
   timer: MockTimer;
 }
 
 const sessionSchema = z.object({ attempt: attemptSchema, questionIndex: z.int().min(0) });
 
-export const PRACTICE_SESSION_KEY: StorageKey<PracticeSession> = {
+export const PRACTICE_SESSION_KEY: StorageKey<AttemptSession> = {
   name: 'practiceSession',
   scope: 'progress',
   schema: sessionSchema,
@@ -59,10 +60,4 @@ export const MOCK_SESSION_KEY: StorageKey<MockSession> = {
   schema: sessionSchema.extend({
     timer: z.object({ deadlineAt: z.number(), observedAt: z.number() }),
   }),
-};
-
-export const FLAGS_KEY: StorageKey<string[]> = {
-  name: 'flags',
-  scope: 'progress',
-  schema: z.array(z.string()),
 };

@@ -1,5 +1,5 @@
-import { FLAGS_KEY } from './attemptKeys';
 import { CARDS_KEY } from './cardKeys';
+import { FLAGS_KEY } from './flagKeys';
 import { GUIDE_PROGRESS_KEY, HIGHLIGHTS_KEY } from './guideKeys';
 import type { StorageKey } from './storageKey';
 

@@ -52,8 +52,7 @@ async function createPreview(json: unknown): Promise<ImportPreview> {
   let summary = EMPTY_SUMMARY;
   for (const [index, unparsedRecord] of records.entries()) {
     // A year of history takes seconds, so the loop yields to keep the screen responsive.
-    if (index % RECORDS_PER_TASK === RECORDS_PER_TASK - 1)
-      await new Promise((resolve) => setTimeout(resolve));
+    if ((index + 1) % RECORDS_PER_TASK === 0) await new Promise((resolve) => setTimeout(resolve));
     const record = historyRecordSchema.parse(unparsedRecord);
     summary = applyRecord(summary, record);
     entries.push({ key: getRecordKey(summary.lastSequenceNumber), value: record });

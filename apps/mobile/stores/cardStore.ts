@@ -4,7 +4,7 @@ import { CARDS_KEY } from '@/storage/cardKeys';
 import type { HistoryState } from './historyStore';
 import type { Loadable, StoreContext } from './storeContext';
 
-export interface CardState extends Loadable {
+export interface CardMarkState extends Loadable {
   marks: CardMarks;
   /** Also counts today for the streak. */
   markCard(questionId: string, box: CardBox): void;
@@ -15,7 +15,7 @@ export interface CardState extends Loadable {
 export function createCardStore(
   { services, storage }: StoreContext,
   history: StoreApi<HistoryState>,
-): StoreApi<CardState> {
+): StoreApi<CardMarkState> {
   return createStore((set, get) => {
     function saveMark(questionId: string, mark: CardMark | undefined): void {
       const marks = { ...get().marks };

@@ -2,10 +2,10 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { HistorySummary } from '@/domain/history';
 import type { Services } from '@/services/Services';
 import { AppStorage } from '@/storage/AppStorage';
-import type { PracticeSession } from '@/storage/attemptKeys';
+import type { AttemptSession } from '@/storage/attemptKeys';
 import type { StorageEntry } from '@/storage/storageKey';
 import { createAccountStore, type AccountState } from './accountStore';
-import { createCardStore, type CardState } from './cardStore';
+import { createCardStore, type CardMarkState } from './cardStore';
 import { createContentStore, type ContentState } from './contentStore';
 import { createEntitlementStore, type EntitlementState } from './entitlementStore';
 import { createFlagStore, type FlagState } from './flagStore';
@@ -36,7 +36,7 @@ export interface StoreStates {
   speech: SpeechState;
   guide: GuideState;
   highlights: HighlightState;
-  cards: CardState;
+  cards: CardMarkState;
   packs: PackState;
   account: AccountState;
 }
@@ -77,10 +77,10 @@ export function createStores(services: Services): Stores {
   const packs = createPackStore(context, { settings, content, mock });
   const account = createAccountStore(context, entitlement);
 
-  /** The questions that a pack added are gone once that pack is unreadable. */
+  /** Closes an attempt whose questions came from a pack that is no longer installed. */
   function closeUnavailableAttempts(): void {
     const { hasQuestion } = content.getState().library;
-    function isUnavailable(session: PracticeSession | null): boolean {
+    function isUnavailable(session: AttemptSession | null): boolean {
       return session?.attempt.answers.some(({ questionId }) => !hasQuestion(questionId)) ?? false;
     }
     if (isUnavailable(practice.getState().session)) practice.getState().finish();

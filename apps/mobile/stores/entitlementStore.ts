@@ -99,7 +99,10 @@ export function createEntitlementStore(context: StoreContext): StoreApi<Entitlem
         set({ confirmation: 'polling' });
         const deadline = clock.now() + CONFIRMATION_TIMEOUT_MS;
         while (get().confirmation === 'polling') {
-          if (clock.now() >= deadline) return set({ confirmation: 'delayed' });
+          if (clock.now() >= deadline) {
+            set({ confirmation: 'delayed' });
+            return;
+          }
           await get().refresh();
           await new Promise((resolve) => setTimeout(resolve, CONFIRMATION_POLL_INTERVAL_MS));
         }

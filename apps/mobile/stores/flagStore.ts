@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { FLAGS_KEY } from '@/storage/attemptKeys';
+import { FLAGS_KEY } from '@/storage/flagKeys';
 import type { Loadable, StoreContext } from './storeContext';
 
 export interface FlagState extends Loadable {

@@ -86,8 +86,9 @@ export function createHistoryStore({ services, storage }: StoreContext): StoreAp
         const results: MockResult[] = [];
         for (let recordNumber = sequenceNumber - 1; recordNumber > 0; recordNumber--) {
           const attempt = await get().readAttempt(recordNumber);
-          if (attempt && isScoredMock(attempt))
+          if (attempt && isScoredMock(attempt)) {
             results.push(createMockResult(attempt, recordNumber));
+          }
           if (results.length === RECENT_MOCK_LIMIT) break;
         }
         return results;

@@ -1,16 +1,14 @@
 import type { Question } from '@hardhat-ready/content';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { copyFlags, createAttempt, recordAnswer, type AttemptSetup } from '@/domain/attempt';
-import { isAttemptRecorded } from '@/domain/history';
+import { copyFlags, createAttempt, type AttemptSetup, type FinishedState } from '@/domain/attempt';
 import {
   advanceMockTimer,
   createMockTimer,
   finishMockAttempt,
   getRemainingSeconds,
 } from '@/domain/mockExam';
-import { getAnswerTimestamp } from '@/domain/questionStats';
 import { MOCK_SESSION_KEY, type MockSession } from '@/storage/attemptKeys';
-import type { AttemptContext } from './attemptContext';
+import { readOpenSession, recordSessionAnswer, type AttemptContext } from './attemptSession';
 import type { Loadable } from './storeContext';
 
 const TIMER_SAVE_INTERVAL_MS = 10_000;
@@ -42,10 +40,7 @@ export function createMockStore(context: AttemptContext): StoreApi<MockState> {
       savedAt = clock.now();
     }
 
-    function finishSession(
-      session: MockSession,
-      state: 'submitted' | 'expired' | 'abandoned',
-    ): void {
+    function finishSession(session: MockSession, state: FinishedState): void {
       const flaggedAttempt = copyFlags(session.attempt, flags.getState().questionIds);
       const attempt = finishMockAttempt(flaggedAttempt, session.timer, state);
       const sequenceNumber = history.getState().recordAttempt(attempt);
@@ -68,9 +63,8 @@ export function createMockStore(context: AttemptContext): StoreApi<MockState> {
       unseenSequenceNumber: null,
 
       async load() {
-        const session = await storage.read(MOCK_SESSION_KEY);
-        const isOpen = session && !isAttemptRecorded(history.getState().summary, session.attempt);
-        set({ session: isOpen ? session : null, unseenSequenceNumber: null });
+        const session = await readOpenSession(context, MOCK_SESSION_KEY);
+        set({ session, unseenSequenceNumber: null });
       },
 
       start(setup) {
@@ -90,11 +84,7 @@ export function createMockStore(context: AttemptContext): StoreApi<MockState> {
       answer(question, chosenIndex) {
         const session = advanceSession();
         if (!session) return;
-        const { summary, recordActivity } = history.getState();
-        const answeredAt = getAnswerTimestamp(summary.questionStats[question.id], clock.now());
-        recordActivity();
-        const attempt = recordAnswer(session.attempt, question, chosenIndex, answeredAt);
-        saveSession({ ...session, attempt });
+        saveSession(recordSessionAnswer(context, session, question, chosenIndex));
       },
 
       showQuestion(questionIndex) {

@@ -5,18 +5,15 @@ import {
   countAnswered,
   createAttempt,
   isAnswered,
-  recordAnswer,
   type AttemptSetup,
 } from '@/domain/attempt';
-import { isAttemptRecorded } from '@/domain/history';
 import { finishPracticeAttempt } from '@/domain/practice';
-import { getAnswerTimestamp } from '@/domain/questionStats';
-import { PRACTICE_SESSION_KEY, type PracticeSession } from '@/storage/attemptKeys';
-import type { AttemptContext } from './attemptContext';
+import { PRACTICE_SESSION_KEY, type AttemptSession } from '@/storage/attemptKeys';
+import { readOpenSession, recordSessionAnswer, type AttemptContext } from './attemptSession';
 import type { Loadable } from './storeContext';
 
 export interface PracticeState extends Loadable {
-  session: PracticeSession | null;
+  session: AttemptSession | null;
   /** Finishes any practice in progress first. */
   start(setup: AttemptSetup): void;
   /** Ignored unless `question` is the current one and is unanswered. */
@@ -32,7 +29,7 @@ export function createPracticeStore(context: AttemptContext): StoreApi<PracticeS
   const { clock, random } = services;
 
   return createStore((set, get) => {
-    function saveSession(session: PracticeSession | null): void {
+    function saveSession(session: AttemptSession | null): void {
       set({ session });
       storage.write(PRACTICE_SESSION_KEY, session);
     }
@@ -41,15 +38,17 @@ export function createPracticeStore(context: AttemptContext): StoreApi<PracticeS
       session: null,
 
       async load() {
-        const session = await storage.read(PRACTICE_SESSION_KEY);
-        const isOpen = session && !isAttemptRecorded(history.getState().summary, session.attempt);
-        set({ session: isOpen ? session : null });
+        set({ session: await readOpenSession(context, PRACTICE_SESSION_KEY) });
       },
 
       start(setup) {
         get().finish();
-        const identity = { id: random.createId(), startedAt: clock.now() };
-        const attempt = createAttempt(setup, { ...identity, mode: 'practice' });
+        const startedAt = clock.now();
+        const attempt = createAttempt(setup, {
+          id: random.createId(),
+          mode: 'practice',
+          startedAt,
+        });
         saveSession({ attempt, questionIndex: 0 });
       },
 
@@ -57,11 +56,7 @@ export function createPracticeStore(context: AttemptContext): StoreApi<PracticeS
         const { session } = get();
         const answer = session?.attempt.answers[session.questionIndex];
         if (!session || answer?.questionId !== question.id || isAnswered(answer)) return;
-        const { summary, recordActivity } = history.getState();
-        const answeredAt = getAnswerTimestamp(summary.questionStats[question.id], clock.now());
-        recordActivity();
-        const attempt = recordAnswer(session.attempt, question, chosenIndex, answeredAt);
-        saveSession({ ...session, attempt });
+        saveSession(recordSessionAnswer(context, session, question, chosenIndex));
       },
 
       showNextQuestion() {

@@ -1,4 +1,5 @@
 import type { GameContent, Hazard, Scene } from '@hardhat-ready/content';
+import type { Point } from '../point';
 import { shuffleItems, type RandomFunction } from '../random';
 import {
   addCorrectAnswer,
@@ -8,7 +9,6 @@ import {
   type Round,
   type RoundSetup,
 } from './round';
-import type { Point } from '../point';
 
 const SCENES_PER_ROUND = 2;
 const ADVICE_OPTION_COUNT = 3;
@@ -21,7 +21,7 @@ export const HAZARD_POINTS = 45;
 export const WRONG_TAP_PENALTY = 25;
 export const MAX_MISTAKES_PER_SCENE = 4;
 
-/** In the scene's viewBox units. */
+/** The state of one scene in a round. */
 export interface SceneSearch {
   scene: Scene;
   hazards: Hazard[];
@@ -29,9 +29,10 @@ export interface SceneSearch {
   adviceOptions: Record<string, Hazard[]>;
   foundHazards: Hazard[];
   missedHazards: Hazard[];
+  /** In the scene's viewBox units. */
   wrongTaps: Point[];
   mistakeCount: number;
-  /** The hazard whose explanation is on show. */
+  /** The hazard whose explanation is displayed. */
   explainedHazard: Hazard | null;
 }
 
@@ -92,7 +93,7 @@ export function revealHazards(round: HazardSpotRound): HazardSpotRound {
   return updateSearch(round, { missedHazards, explainedHazard: null });
 }
 
-function addFind(round: HazardSpotRound, hazard: Hazard): HazardSpotRound {
+function addFoundHazard(round: HazardSpotRound, hazard: Hazard): HazardSpotRound {
   const foundHazards = [...getCurrentSearch(round).foundHazards, hazard];
   return {
     ...updateSearch(round, { foundHazards, explainedHazard: hazard }),
@@ -118,14 +119,14 @@ function getEdgeDistance(hazard: Hazard, point: Point): number {
   return getDistance(hazard, point) - hazard.radius;
 }
 
-/** A tap on a ringed hazard shows its explanation again and costs nothing. */
+/** A tap on a found or revealed hazard shows its explanation again and costs nothing. */
 export function tapScene(round: HazardSpotRound, point: Point): HazardSpotRound {
   const search = getCurrentSearch(round);
   const hiddenHazards = getHiddenHazards(search);
   const [hazard] = search.hazards
     .filter((candidate) => getEdgeDistance(candidate, point) <= TAP_TOLERANCE)
     .sort((first, second) => getEdgeDistance(first, point) - getEdgeDistance(second, point));
-  if (hazard && hiddenHazards.includes(hazard)) return addFind(round, hazard);
+  if (hazard && hiddenHazards.includes(hazard)) return addFoundHazard(round, hazard);
   if (hazard) return updateSearch(round, { explainedHazard: hazard });
   const isRepeat = search.wrongTaps.some((tap) => getDistance(tap, point) < REPEAT_TAP_DISTANCE);
   if (isRepeat || hiddenHazards.length === 0) return round;
@@ -137,7 +138,7 @@ export function chooseAdvice(round: HazardSpotRound, chosenHazard: Hazard): Haza
   const search = getCurrentSearch(round);
   const [hazard] = getHiddenHazards(search);
   if (!hazard) return round;
-  if (hazard === chosenHazard) return addFind(round, hazard);
+  if (hazard === chosenHazard) return addFoundHazard(round, hazard);
   const missedHazards = [...search.missedHazards, hazard];
   return addMistake(round, { missedHazards, explainedHazard: hazard });
 }

@@ -70,7 +70,7 @@ export function createSignMatchRound(signs: Sign[], { random }: RoundSetup): Sig
   };
 }
 
-/** A sign that was missed still clears, but scores nothing, so elimination does not pay. */
+/** A sign in `missedSigns` is still matched but scores 0, so guessing gains no points. */
 export function pairSign(round: SignMatchRound, sign: Sign, meaningId: string): SignMatchRound {
   if (round.matchedSignIds.includes(sign.id)) return round;
   const lastPair = { sign, meaningId };

@@ -31,7 +31,9 @@ export function createSprintRound(
   const shuffledStatements = shuffleItems(statements, random);
   return {
     ...NEW_ROUND,
-    statements: shuffledStatements.slice(0, isUntimed ? UNTIMED_STATEMENT_COUNT : undefined),
+    statements: isUntimed
+      ? shuffledStatements.slice(0, UNTIMED_STATEMENT_COUNT)
+      : shuffledStatements,
     statementIndex: 0,
     remainingMs: isUntimed ? null : SPRINT_DURATION_MS,
     isRevealed: false,

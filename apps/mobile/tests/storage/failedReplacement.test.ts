@@ -1,7 +1,7 @@
 import { MemoryKeyValueStore } from '@/dev/fakes/MemoryKeyValueStore';
 import { MINUTE_MS } from '@/domain/time';
 import { CARDS_KEY } from '@/storage/cardKeys';
-import { FLAGS_KEY } from '@/storage/attemptKeys';
+import { FLAGS_KEY } from '@/storage/flagKeys';
 import { createDevice, launchStores } from '../support/device';
 import { startFreeMock } from '../support/storeActions';
 
