@@ -12,7 +12,6 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { isPlanOwned } from '@/domain/entitlement';
 import { useOpenPaywall } from '@/hooks/useOpenPaywall';
 import { usePlanState } from '@/hooks/usePlanState';
-import { useStoreState } from '@/hooks/useStoreState';
 import { showToast } from '@/services/feedback';
 import { showOutcomeToast } from './accountToasts';
 import { ConfirmActionSheet } from './ConfirmActionSheet';
@@ -20,13 +19,14 @@ import { IdentityCard } from './IdentityCard';
 import { ManageSubscriptionRow } from './ManageSubscriptionRow';
 import { PlanCard } from './PlanCard';
 import { RestorePurchasesRow } from './RestorePurchasesRow';
+import { useIsSignedIn } from './useIsSignedIn';
 import { useSingleAction } from './useSingleAction';
 
 export function AccountScreen(): ReactElement {
   const { signIn, signOut, deleteAccount } = useStores().account.getState();
   const theme = useTheme().name;
   const openPaywall = useOpenPaywall();
-  const isSignedIn = useStoreState('account', (state) => state.email !== null);
+  const isSignedIn = useIsSignedIn();
   const planState = usePlanState();
   const { runningAction, runAction } = useSingleAction();
   const [sheet, setSheet] = useState<'signOut' | 'delete' | null>(null);

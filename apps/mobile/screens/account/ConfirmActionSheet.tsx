@@ -17,7 +17,7 @@ interface ConfirmActionSheetProps {
   onClose(): void;
 }
 
-/** Asks before a destructive `action`, and stays open with the reason if it fails. */
+/** Asks before a destructive `action`, and stays open while it runs and after it fails. */
 export function ConfirmActionSheet({
   title,
   message,
@@ -28,6 +28,7 @@ export function ConfirmActionSheet({
 }: ConfirmActionSheetProps): ReactElement {
   const { runningAction, runAction } = useSingleAction();
   const [failure, setFailure] = useState<BillingFailure | null>(null);
+  const isRunning = runningAction !== null;
 
   async function confirmAction(): Promise<void> {
     setFailure(null);
@@ -37,17 +38,22 @@ export function ConfirmActionSheet({
     showToast('success', successText);
   }
 
+  /** A running `action` cannot be cancelled, so closing would only hide its result. */
+  function closeIfIdle(): void {
+    if (!isRunning) onClose();
+  }
+
   const footer = (
     <>
       {failure && <Notice tone="error" text={OUTCOME_TEXT[failure].message} />}
       <Button
         title={confirmTitle}
         variant="danger"
-        isBusy={runningAction !== null}
+        isBusy={isRunning}
         onPress={() => runAction('confirm', confirmAction)}
       />
-      <Button title="Not now" onPress={onClose} />
+      <Button title="Not now" isDisabled={isRunning} onPress={onClose} />
     </>
   );
-  return <Sheet title={title} message={message} onClose={onClose} footer={footer} />;
+  return <Sheet title={title} message={message} onClose={closeIfIdle} footer={footer} />;
 }

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 interface SingleAction<Name> {
   runningAction: Name | null;
-  /** Does nothing while another action is running, since only one browser page can be open. */
+  /** Does nothing while `runningAction` is not null. */
   runAction(name: Name, action: () => Promise<void>): void;
 }
 

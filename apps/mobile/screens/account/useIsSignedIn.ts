@@ -1,0 +1,5 @@
+import { useStoreState } from '@/hooks/useStoreState';
+
+export function useIsSignedIn(): boolean {
+  return useStoreState('account', (state) => state.email !== null);
+}
