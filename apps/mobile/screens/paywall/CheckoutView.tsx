@@ -5,8 +5,8 @@ import { HeroCard } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useStoreState } from '@/hooks/useStoreState';
 import { IdentityCard } from '../account/IdentityCard';
+import { useIsSignedIn } from '../account/useIsSignedIn';
 import { describeRenewal, formatPlanPrice, PLAN_TEXT } from './planText';
 import { PremiumBenefits } from './PremiumBenefits';
 
@@ -28,7 +28,7 @@ export function CheckoutView({
   onPurchase,
   onBack,
 }: CheckoutViewProps): ReactElement {
-  const isSignedIn = useStoreState('account', (state) => state.email !== null);
+  const isSignedIn = useIsSignedIn();
   const footer = (
     <>
       <Button

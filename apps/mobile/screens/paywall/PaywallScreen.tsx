@@ -6,11 +6,13 @@ import { isPlanOwned, type PlanId } from '@/domain/entitlement';
 import { usePlanState } from '@/hooks/usePlanState';
 import { useStoreState } from '@/hooks/useStoreState';
 import type { ScreenProps } from '@/navigation/routes';
+import { useIsSignedIn } from '../account/useIsSignedIn';
 import { CheckoutView } from './CheckoutView';
 import { ConfirmingView } from './ConfirmingView';
 import { CurrentPlanView } from './CurrentPlanView';
 import { OfferView } from './OfferView';
 import { OutcomeView } from './OutcomeView';
+import { useAndroidBack } from './useAndroidBack';
 import { useExitOnNewPlan } from './useExitOnNewPlan';
 import { usePaywallActions } from './usePaywallActions';
 import { usePlans } from './usePlans';
@@ -18,7 +20,7 @@ import { usePlans } from './usePlans';
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {
   const { pollConfirmation, dismissConfirmation } = useStores().entitlement.getState();
   const confirmation = useStoreState('entitlement', (state) => state.confirmation);
-  const isSignedIn = useStoreState('account', (state) => state.email !== null);
+  const isSignedIn = useIsSignedIn();
   const planState = usePlanState();
   const plansRequest = usePlans();
   const [chosenPlanId, setChosenPlanId] = useState<PlanId>('lifetime');
@@ -30,6 +32,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
     setIsCheckoutOpen(true),
   );
   useExitOnNewPlan(route.params?.next);
+  useAndroidBack(!confirmation && (result !== null || isCheckoutOpen), showPlans);
 
   function startPurchase(): void {
     if (isSignedIn) startAction('purchase');

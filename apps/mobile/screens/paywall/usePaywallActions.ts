@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useStores } from '@/contexts/AppContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { PlanId } from '@/domain/entitlement';
+import { showOutcomeToast } from '../account/accountToasts';
 import { getOutcome, type Outcome } from '../account/outcomes';
 import { useSingleAction } from '../account/useSingleAction';
 
@@ -38,14 +39,16 @@ export function usePaywallActions(planId: PlanId, onSignInRequired: () => void):
     restore: () => restorePurchases(theme).then(getOutcome),
     async manage() {
       const manageResult = await manageSubscription(theme);
-      return manageResult.isSuccess ? null : manageResult.failure;
+      const outcome = manageResult.isSuccess ? null : manageResult.failure;
+      if (outcome === 'signInRequired') showOutcomeToast(outcome);
+      return outcome;
     },
   };
 
   function startAction(actionName: ActionName): void {
     runAction(actionName, async () => {
       const outcome = await actions[actionName]();
-      // The sign-in and confirmation views show these two from the stores' state.
+      // `signInRequired` is handled by each action, and `pending` is shown from `confirmation`.
       const hasView = outcome !== null && outcome !== 'signInRequired' && outcome !== 'pending';
       setResult(hasView ? { actionName, outcome } : null);
     });
