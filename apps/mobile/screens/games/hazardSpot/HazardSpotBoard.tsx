@@ -16,7 +16,8 @@ import {
 import { useTranslate, type TranslateFunction } from '@/hooks/useTranslate';
 import { Feedback, type FeedbackProps } from '../round/Feedback';
 import type { BoardProps } from '../round/gameDefinition';
-import { LifeRow, StatusStrip } from '../round/StatusStrip';
+import { LifeRow } from '../round/LifeRow';
+import { StatusStrip } from '../round/StatusStrip';
 import { DescribedScene } from './DescribedScene';
 import { HazardChecklist } from './HazardChecklist';
 import { ScenePicture } from './ScenePicture';

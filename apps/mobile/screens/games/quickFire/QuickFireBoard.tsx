@@ -1,4 +1,4 @@
-import { useCallback, useEffect, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -15,11 +15,12 @@ import {
 import { getItemAt } from '@/domain/games/round';
 import { getAnswerText } from '@/domain/questionText';
 import { useTranslate } from '@/hooks/useTranslate';
-import { announceText } from '@/services/feedback';
 import { Feedback } from '../round/Feedback';
 import type { BoardProps } from '../round/gameDefinition';
-import { LifeRow, StatusStrip } from '../round/StatusStrip';
+import { LifeRow } from '../round/LifeRow';
+import { StatusStrip } from '../round/StatusStrip';
 import { TimerBar } from '../round/TimerBar';
+import { usePromptAnnouncement } from '../round/usePromptAnnouncement';
 import { QuickFireQuestion } from './QuickFireQuestion';
 
 export function QuickFireBoard({ round, updateRound }: BoardProps<QuickFireRound>): ReactElement {
@@ -33,22 +34,19 @@ export function QuickFireBoard({ round, updateRound }: BoardProps<QuickFireRound
     (optionIndex: number) => updateRound((current) => answerQuestion(current, optionIndex)),
     [updateRound],
   );
-
-  const announcement = round.tally.comboLength > 0 ? `Right. ${stem}` : stem;
-  useEffect(() => {
-    if (!mistake) announceText(announcement);
-  }, [announcement, mistake]);
+  usePromptAnnouncement(mistake ? null : stem, round.tally);
 
   const strip = (
     <StatusStrip gameId="quickFire" text={`Question ${questionIndex + 1} of ${questions.length}`}>
       <LifeRow lifeCount={countLives(round)} maxCount={LIFE_COUNT} />
     </StatusStrip>
   );
+  const verdict = mistake?.chosenIndex === null ? 'Out of time' : 'Not quite';
   const footer = mistake && (
     <>
       <Feedback
         tone="error"
-        title={`${mistake.chosenIndex === null ? 'Out of time' : 'Not quite'}. Answer: ${getAnswerText(translatedQuestion)}`}
+        title={`${verdict}. Answer: ${getAnswerText(translatedQuestion)}`}
         text={explanation}
       />
       <Button

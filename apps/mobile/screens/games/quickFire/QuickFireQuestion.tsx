@@ -10,9 +10,9 @@ import { MOTION_DURATION_MS, RADIUS, SPACING } from '@/constants/theme';
 import { getOptionOrder } from '@/domain/attempt';
 import type { QuickFireRound } from '@/domain/games/quickFire';
 import { getItemAt } from '@/domain/games/round';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { useTranslate } from '@/hooks/useTranslate';
 import { GameBanner } from '../GameBanner';
-import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { AnswerTile, type AnswerVerdict } from './AnswerTile';
 
 interface QuickFireQuestionProps extends Pick<QuickFireRound, 'shuffleSeed' | 'mistake'> {
@@ -29,8 +29,9 @@ export const QuickFireQuestion = memo(function QuickFireQuestion({
   mistake,
   onChoose,
 }: QuickFireQuestionProps): ReactElement {
-  const { stem, options, correctIndex } = useTranslate()(question);
+  const translate = useTranslate();
   const isTallWindow = useIsTallWindow();
+  const { stem, options, correctIndex } = translate(question);
 
   function getVerdict(optionIndex: number): AnswerVerdict {
     if (mistake && optionIndex === correctIndex) return 'correct';

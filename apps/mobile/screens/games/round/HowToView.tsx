@@ -13,12 +13,12 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { formatNumber } from '@/domain/format';
 import type { GameId } from '@/domain/gameRun';
 import type { RoundOptions } from '@/domain/games/round';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { useProgress } from '@/hooks/useProgress';
 import { GameBanner } from '../GameBanner';
 import { GAME_INFO } from '../gameInfo';
 import { GamePreview } from './GamePreview';
 import { StepList } from './StepList';
-import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 
 interface HowToViewProps {
   gameId: GameId;

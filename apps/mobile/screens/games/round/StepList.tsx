@@ -6,8 +6,8 @@ import { Text } from '@/components/ui/Text';
 import { GAME_COLORS } from '@/constants/gameColors';
 import { FIXED_AREA_FONT_SCALE, RADIUS } from '@/constants/theme';
 import type { GameId } from '@/domain/gameRun';
-import { GAME_INFO } from '../gameInfo';
 import { useIsTallWindow } from '@/hooks/useIsTallWindow';
+import { GAME_INFO } from '../gameInfo';
 
 export function StepList({ gameId }: { gameId: GameId }): ReactElement {
   const textVariant = useIsTallWindow() ? 'body' : 'caption';

@@ -7,8 +7,8 @@ import { Text } from '@/components/ui/Text';
 import { GAME_COLORS } from '@/constants/gameColors';
 import { FIXED_AREA_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import type { GameId } from '@/domain/gameRun';
-import { useLibrary } from '@/hooks/useLibrary';
 import { useIsTallWindow } from '@/hooks/useIsTallWindow';
+import { useLibrary } from '@/hooks/useLibrary';
 
 export function TopicEmblem({
   gameId,

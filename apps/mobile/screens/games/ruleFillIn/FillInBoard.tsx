@@ -16,10 +16,11 @@ import {
 } from '@/domain/games/ruleFillIn';
 import { useTranslate } from '@/hooks/useTranslate';
 import { playTapHaptic } from '@/services/feedback';
+import { ComboBadge } from '../round/ComboBadge';
 import { Feedback } from '../round/Feedback';
 import type { BoardProps } from '../round/gameDefinition';
 import { Shake } from '../round/Shake';
-import { ComboBadge, StatusStrip } from '../round/StatusStrip';
+import { StatusStrip } from '../round/StatusStrip';
 import { RuleSentence } from './RuleSentence';
 import { WordTile } from './WordTile';
 

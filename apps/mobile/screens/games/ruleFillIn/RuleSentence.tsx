@@ -13,8 +13,8 @@ import {
   type FillInRound,
   type RuleToken,
 } from '@/domain/games/ruleFillIn';
-import { TopicEmblem } from '../round/TopicEmblem';
 import { useIsTallWindow } from '@/hooks/useIsTallWindow';
+import { TopicEmblem } from '../round/TopicEmblem';
 import { RuleBlank } from './RuleBlank';
 
 interface RuleSentenceProps {

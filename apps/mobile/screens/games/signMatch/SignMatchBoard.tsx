@@ -10,9 +10,10 @@ import { getItemAt } from '@/domain/games/round';
 import { pairSign, SIGN_MATCH_SCORING, type SignMatchRound } from '@/domain/games/signMatch';
 import { useTranslate, type TranslateFunction } from '@/hooks/useTranslate';
 import { playTapHaptic } from '@/services/feedback';
+import { ComboBadge } from '../round/ComboBadge';
 import { Feedback, type FeedbackProps } from '../round/Feedback';
 import type { BoardProps } from '../round/gameDefinition';
-import { ComboBadge, StatusStrip } from '../round/StatusStrip';
+import { StatusStrip } from '../round/StatusStrip';
 import { MatchTile } from './MatchTile';
 
 const MIN_SIGN_SIZE = 56;
@@ -39,7 +40,8 @@ export function SignMatchBoard({ round, updateRound }: BoardProps<SignMatchRound
   const { boards, boardIndex, matchedSignIds, lastPair, tally } = round;
   const { signs, meanings } = getItemAt(boards, boardIndex);
   const hasSelection = Boolean(selection.sign ?? selection.meaning);
-  const wrongPair = !hasSelection && lastPair?.sign.id !== lastPair?.meaningId ? lastPair : null;
+  const isLastPairWrong = lastPair !== null && lastPair.sign.id !== lastPair.meaningId;
+  const wrongPair = isLastPairWrong && !hasSelection ? lastPair : null;
 
   function selectTile(side: keyof Selection, tile: Sign): void {
     const nextSelection = { ...selection, [side]: selection[side] === tile ? undefined : tile };

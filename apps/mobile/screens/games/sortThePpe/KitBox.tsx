@@ -18,8 +18,8 @@ import {
 } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { KitEntry } from '@/domain/games/sortThePpe';
-import { useTranslate } from '@/hooks/useTranslate';
 import { useIsTallWindow } from '@/hooks/useIsTallWindow';
+import { useTranslate } from '@/hooks/useTranslate';
 
 export function getBoxTitle(isWorn: boolean): string {
   return isWorn ? 'Wear it' : 'Not for this job';

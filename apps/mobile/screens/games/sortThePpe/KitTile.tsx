@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { ARTWORK_COLORS } from '@/constants/gameColors';
 import { FIXED_AREA_FONT_SCALE, MOTION_DURATION_MS, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import type { Point } from '@/domain/point';
 
 /** Less than a scroll view's touch slop, so that a drag starts before a scroll does. */
 const ACTIVATION_DISTANCE = 6;
@@ -36,10 +37,7 @@ export function KitTile({
   onDrop,
 }: KitTileProps): ReactElement {
   const { colors } = useTheme();
-  const [{ x: left, y: top }, setLayout] = useState<Pick<LayoutRectangle, 'x' | 'y'>>({
-    x: 0,
-    y: 0,
-  });
+  const [position, setPosition] = useState<Point>({ x: 0, y: 0 });
   const touchOrigin = useSharedValue({ x: 0, y: 0 });
   const translateX = useSharedValue(0);
   const translateY = useSharedValue(0);
@@ -47,7 +45,7 @@ export function KitTile({
     .withTestId(`drag-${imageId}`)
     .enabled(!isSorted)
     .minDistance(ACTIVATION_DISTANCE)
-    .onBegin(({ x, y }) => touchOrigin.set({ x: left + x, y: top + y }))
+    .onBegin(({ x, y }) => touchOrigin.set({ x: position.x + x, y: position.y + y }))
     .onStart(() => scheduleOnRN(onSelect))
     .onUpdate(({ translationX, translationY }) => {
       translateX.set(translationX);
@@ -71,7 +69,7 @@ export function KitTile({
     <View
       // A flattened view is remounted when it gains zIndex, which would cancel the drag.
       collapsable={false}
-      onLayout={(event) => setLayout(event.nativeEvent.layout)}
+      onLayout={(event) => setPosition(event.nativeEvent.layout)}
       style={[styles.slot, isSelected && styles.raised]}
     >
       <View style={[styles.outline, { borderColor: colors.border }]} />

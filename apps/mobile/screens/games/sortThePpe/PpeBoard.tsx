@@ -12,12 +12,13 @@ import {
   type KitEntry,
   type PpeRound,
 } from '@/domain/games/sortThePpe';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { useTranslate, type TranslateFunction } from '@/hooks/useTranslate';
 import { playTapHaptic } from '@/services/feedback';
+import { ComboBadge } from '../round/ComboBadge';
 import { Feedback, type FeedbackProps } from '../round/Feedback';
 import type { BoardProps } from '../round/gameDefinition';
-import { ComboBadge, StatusStrip } from '../round/StatusStrip';
-import { useIsTallWindow } from '@/hooks/useIsTallWindow';
+import { StatusStrip } from '../round/StatusStrip';
 import { getBoxTitle, KitBox } from './KitBox';
 import { KitTile } from './KitTile';
 

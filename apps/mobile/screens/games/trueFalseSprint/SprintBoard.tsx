@@ -1,4 +1,4 @@
-import { useCallback, useEffect, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ArrowLeftIcon from 'react-native-heroicons/mini/ArrowLeftIcon';
 import ArrowRightIcon from 'react-native-heroicons/mini/ArrowRightIcon';
@@ -18,12 +18,13 @@ import {
   type SprintRound,
 } from '@/domain/games/trueFalseSprint';
 import { useTranslate } from '@/hooks/useTranslate';
-import { announceText } from '@/services/feedback';
+import { ComboBadge } from '../round/ComboBadge';
 import { Feedback } from '../round/Feedback';
 import type { BoardProps } from '../round/gameDefinition';
 import { Shake } from '../round/Shake';
-import { ComboBadge, StatusStrip } from '../round/StatusStrip';
+import { StatusStrip } from '../round/StatusStrip';
 import { TimerBar } from '../round/TimerBar';
+import { usePromptAnnouncement } from '../round/usePromptAnnouncement';
 import { StatementCard } from './StatementCard';
 
 export function SprintBoard({ round, updateRound }: BoardProps<SprintRound>): ReactElement {
@@ -37,11 +38,7 @@ export function SprintBoard({ round, updateRound }: BoardProps<SprintRound>): Re
     (answer: boolean) => updateRound((current) => answerStatement(current, answer)),
     [updateRound],
   );
-
-  const announcement = tally.comboLength > 0 ? `Right. ${statement}` : statement;
-  useEffect(() => {
-    if (!isRevealed) announceText(announcement);
-  }, [announcement, isRevealed]);
+  usePromptAnnouncement(isRevealed ? null : statement, tally);
 
   const totalText = remainingMs === null ? ` of ${statements.length}` : '';
   const strip = (

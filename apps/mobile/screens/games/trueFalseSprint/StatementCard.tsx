@@ -19,8 +19,8 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { MOTION_DURATION_MS, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
-import { TopicEmblem } from '../round/TopicEmblem';
 import { useIsTallWindow } from '@/hooks/useIsTallWindow';
+import { TopicEmblem } from '../round/TopicEmblem';
 
 const ACTIVATION_DISTANCE = 10;
 const SWIPE_DISTANCE = 80;
@@ -105,7 +105,6 @@ export const StatementCard = memo(function StatementCard({
 
 const styles = StyleSheet.create({
   layer: { flexGrow: 1 },
-
   card: {
     flexGrow: 1,
     justifyContent: 'center',
