@@ -25,7 +25,7 @@ export function DeleteLanguageSheet({
   return (
     <Sheet
       title={`Delete ${name}?`}
-      message={isInUse ? `You'll go back to studying in English. ${message}` : message}
+      message={isInUse ? `You’ll go back to studying in English. ${message}` : message}
       onClose={onClose}
       footer={
         <>

@@ -17,7 +17,12 @@ import type { StudyLanguage } from '@/domain/studyLanguages';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useLibrary } from '@/hooks/useLibrary';
 import { announceText } from '@/services/feedback';
-import { FAILURE_MESSAGES, getDownloadDetail, getDownloadTitle } from './downloadText';
+import {
+  FAILURE_MESSAGES,
+  getActionTitle,
+  getDownloadDetail,
+  getDownloadTitle,
+} from './downloadText';
 
 const PROGRESS_COLORS = {
   downloading: 'primary',
@@ -28,14 +33,6 @@ const PROGRESS_COLORS = {
 interface DownloadPanelProps {
   language: StudyLanguage;
   onDelete(): void;
-}
-
-/** Returns the title of the button that starts a download, or null when there is none to start. */
-function getActionTitle({ download, isInstalled, hasUpdate }: StudyLanguage): string | null {
-  if (download?.status === 'downloading') return null;
-  if (download) return download.status === 'failed' ? 'Retry' : 'Resume';
-  if (!isInstalled) return 'Download';
-  return hasUpdate ? 'Update' : null;
 }
 
 export function DownloadPanel({ language, onDelete }: DownloadPanelProps): ReactElement {

@@ -29,3 +29,11 @@ export function getDownloadDetail(language: StudyLanguage): string {
   if (language.isInstalled) description = language.hasUpdate ? 'New wording' : 'Works offline';
   return size ? `${description} · ${size}` : description;
 }
+
+/** Returns the title of the button that starts a download, or null when there is none to start. */
+export function getActionTitle({ download, isInstalled, hasUpdate }: StudyLanguage): string | null {
+  if (download?.status === 'downloading') return null;
+  if (download) return download.status === 'failed' ? 'Retry' : 'Resume';
+  if (!isInstalled) return 'Download';
+  return hasUpdate ? 'Update' : null;
+}

@@ -21,7 +21,8 @@ export function ReviewedAnswer({
 }: ReviewedAnswerProps): ReactElement {
   const library = useLibrary();
   const isPremium = useIsPremium();
-  const question = useTranslate()(library.getQuestion(questionId));
+  const translate = useTranslate();
+  const question = translate(library.getQuestion(questionId));
 
   // An imported history can hold any question, so having answered one does not unlock it.
   const isInFreeMock = library.mockExams.some(
@@ -31,10 +32,10 @@ export function ReviewedAnswer({
     return <LockedAnswer topicId={question.topicId} />;
   }
 
-  const hasKeyChanged = correct !== (chosenIndex === question.correctIndex);
+  const hasCorrectOptionChanged = correct !== (chosenIndex === question.correctIndex);
   return (
     <>
-      {hasKeyChanged && (
+      {hasCorrectOptionChanged && (
         <Notice text="We corrected this question after you answered it. Your score stays as it was." />
       )}
       <QuestionTopicRow question={question} shuffleSeed={attemptId} />
