@@ -22,9 +22,11 @@ async function requestRemainingBytes(
   const partialName = getPackName(entry, 'partial');
   const offset = files.getSize(partialName);
   const path = getPackPath(entry.code, entry.version);
-  // Range offsets count encoded bytes, so the reply must not be compressed.
   const headers = {
+    // Range offsets count encoded bytes, so the reply must not be compressed.
     'Accept-Encoding': 'identity',
+    // A pack is served as immutable, so the phone's HTTP cache would repeat a corrupt reply.
+    'Cache-Control': 'no-store',
     ...(offset > 0 && { Range: `bytes=${offset}-`, 'If-Range': `"${entry.sha256}"` }),
   };
   const response = await fetchPath(path, { headers, signal });

@@ -5,7 +5,7 @@ import type { FileStore } from './FileStore';
 import { runFileWrite, throwIfAborted } from './PackError';
 import { getPackName, getShardFileName, INDEX_FILE_NAME } from './packFiles';
 import type { PackIndex } from './readPack';
-import { yieldToEventLoop } from './validatePack';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 function getItems(pack: Pack): { id: string }[] {
   if (pack.kind === 'translation') return pack.items;

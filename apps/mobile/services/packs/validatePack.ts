@@ -3,13 +3,9 @@ import { findPackFaults, type PackBaseline } from '@hardhat-ready/content/pack-r
 import { z, type ZodType } from 'zod';
 import type { PackId } from '@/domain/packs';
 import { PackError } from './PackError';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 const BATCH_SIZE = 50;
-
-/** Lets taps and rendering run between the steps of an installation. */
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve));
-}
 
 async function parseItems<Item>(schema: ZodType<Item>, values: unknown[]): Promise<Item[]> {
   const items: Item[] = [];

@@ -36,6 +36,30 @@ describe('downloading', () => {
     expect(app.stores.packs.getState().installedVersions).toEqual({ ro: 1 });
   });
 
+  test('keeps the reply out of the HTTP cache', async () => {
+    const app = await launchStores(createPackDevice());
+    const respond = jest.spyOn(app.services.packs.server, 'respond');
+
+    await downloadLanguage(app);
+
+    expect(respond.mock.lastCall[1]).toMatchObject({ 'Cache-Control': 'no-store' });
+  });
+
+  test('continues after the empty first chunk that expo/fetch can send', async () => {
+    const app = await launchStores(createPackDevice());
+    const { server } = app.services.packs;
+    jest.spyOn(server, 'createReader').mockImplementationOnce((body) => ({
+      read: jest
+        .fn()
+        .mockResolvedValueOnce({ done: false, value: new Uint8Array(0) })
+        .mockResolvedValueOnce({ done: false, value: body }),
+    }));
+
+    await downloadLanguage(app);
+
+    expect(app.stores.packs.getState().installedVersions).toEqual({ ro: 1 });
+  });
+
   test('resumes from the last byte after a restart', async () => {
     const app = await launchWithPartialDownload();
     const { files, server } = app.services.packs;
