@@ -28,6 +28,8 @@ function requestTokens(sendRequest: () => Promise<TokenResponse>): Promise<Token
     sendRequest().then(
       (response) => tokensSchema.parse(response),
       (error: unknown) => {
+        // The library parses a reply of any status as JSON, including a proxy's error page.
+        if (error instanceof SyntaxError) throw new BillingError('unexpected');
         if (!(error instanceof TokenError)) throw new BillingError('offline');
         if (error.code !== 'invalid_grant') throw new BillingError('unexpected');
         return null;

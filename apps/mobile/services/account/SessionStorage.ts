@@ -16,7 +16,7 @@ export class SessionStorage {
   constructor(private readonly secureStorage: SecureStorage) {}
 
   read(): Promise<Session | null> {
-    this.session ??= this.readStoredSession();
+    this.session ??= this.loadSession();
     return this.session;
   }
 
@@ -32,7 +32,7 @@ export class SessionStorage {
     this.listeners.add(listener);
   }
 
-  private async readStoredSession(): Promise<Session | null> {
+  private async loadSession(): Promise<Session | null> {
     try {
       const text = await this.secureStorage.getItem(SESSION_KEY);
       return text === null ? null : sessionSchema.parse(JSON.parse(text));

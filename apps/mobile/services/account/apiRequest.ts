@@ -1,7 +1,7 @@
 import { errorResponseSchema, type ErrorCode } from '@hardhat-ready/api-contract';
 import { BILLING_TIMEOUT_MS, BillingError, type BillingFailure } from '../billing/BillingService';
 
-const FAILURES: Partial<Record<ErrorCode, BillingFailure>> = {
+const FAILURE_BY_ERROR_CODE: Partial<Record<ErrorCode, BillingFailure>> = {
   payment_pending: 'pending',
   purchases_unavailable: 'unavailable',
   rate_limited: 'rateLimited',
@@ -10,7 +10,7 @@ const FAILURES: Partial<Record<ErrorCode, BillingFailure>> = {
 /** An error reply from the server. `code` is undefined when a proxy replied in its place. */
 class ApiError extends BillingError {
   constructor(readonly code: ErrorCode | undefined) {
-    super((code && FAILURES[code]) ?? 'unexpected');
+    super((code && FAILURE_BY_ERROR_CODE[code]) ?? 'unexpected');
   }
 }
 

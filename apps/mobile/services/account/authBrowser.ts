@@ -5,12 +5,8 @@ import { Linking } from 'react-native';
 
 const LATE_REDIRECT_TIMEOUT_MS = 1000;
 
-const BROWSER_OPTIONS = {
-  // iOS: shares no cookies with Safari, so the system shows no consent dialog before each page.
-  preferEphemeralSession: true,
-  // Android: keeps the page open while the user is in a banking or mail app.
-  showInRecents: true,
-};
+/** An ephemeral session shares no cookies with Safari, so iOS shows no consent dialog. */
+const BROWSER_OPTIONS = { preferEphemeralSession: true };
 
 /** The system browser, for pages that end by redirecting to the app. */
 export interface AuthBrowser {

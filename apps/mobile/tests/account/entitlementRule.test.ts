@@ -40,17 +40,19 @@ test.each([
 
 describe('properties', () => {
   const OPTIONS = { seed: 7, numRuns: 500 };
-  const time = fc.integer({ min: -240, max: 480 }).map((hours) => CHECKED_AT + hours * 3_600_000);
-  const createEntitlement = (...plans) =>
+  const timeArbitrary = fc
+    .integer({ min: -240, max: 480 })
+    .map((hours) => CHECKED_AT + hours * 3_600_000);
+  const createEntitlementArbitrary = (...plans) =>
     fc.record({
       userId: fc.constant('user-1'),
       plan: fc.constantFrom(...plans),
       status: fc.constantFrom('active', 'cancelledActive', 'expired'),
-      expiresAt: fc.option(time),
+      expiresAt: fc.option(timeArbitrary),
       lastCheckedAt: fc.constant(CHECKED_AT),
     });
   const assertProperty = (plans, predicate) =>
-    fc.assert(fc.property(createEntitlement(...plans), time, predicate), OPTIONS);
+    fc.assert(fc.property(createEntitlementArbitrary(...plans), timeArbitrary, predicate), OPTIONS);
 
   test('lifetime gives access at any time', () => {
     assertProperty(['lifetime'], (entitlement, now) => hasPremiumAccess(entitlement, now));

@@ -15,6 +15,10 @@ export function createErrorReply(error, status) {
   return createReply({ error, message: 'From the fake server' }, status);
 }
 
+export function createProxyErrorReply() {
+  return { ...createReply(undefined, 502), json: async () => JSON.parse('<h1>Bad Gateway</h1>') };
+}
+
 export function createPendingPromise() {
   return new Promise(() => {});
 }

@@ -5,7 +5,7 @@ import { backgroundApp, pressControl, renderApp } from '../support/renderApp';
 import { startFreeMock } from '../support/storeActions';
 import { expectPracticeSetup, openPremiumTopic, setDevSettings } from './accountActions';
 
-async function advanceTimeOffline(durationMs) {
+async function renderOfflineSubscriber(durationMs) {
   const app = await renderApp({ plan: 'monthly' });
   await setDevSettings(app, { isOffline: true });
   await backgroundApp(app, durationMs);
@@ -14,30 +14,30 @@ async function advanceTimeOffline(durationMs) {
 
 describe('a subscriber offline', () => {
   test('sees no notice just before day 5', async () => {
-    await advanceTimeOffline(5 * DAY_MS - MINUTE_MS);
+    await renderOfflineSubscriber(5 * DAY_MS - MINUTE_MS);
     expect(screen.queryByText(/^Go online/)).toBeNull();
   });
 
   test('sees a notice on day 5', async () => {
-    await advanceTimeOffline(5 * DAY_MS);
+    await renderOfflineSubscriber(5 * DAY_MS);
     expect(screen.getByText('Go online within 2 days to keep Premium open.')).toBeOnTheScreen();
   });
 
   test('opens a premium topic just inside 7 days', async () => {
-    await advanceTimeOffline(7 * DAY_MS - MINUTE_MS);
+    await renderOfflineSubscriber(7 * DAY_MS - MINUTE_MS);
     await openPremiumTopic();
     expectPracticeSetup();
   });
 
   test('is offered a check and no plans just past 7 days', async () => {
-    await advanceTimeOffline(7 * DAY_MS + MINUTE_MS);
+    await renderOfflineSubscriber(7 * DAY_MS + MINUTE_MS);
     await openPremiumTopic();
     expect(screen.getByRole('button', { name: 'Check my plan' })).toBeOnTheScreen();
     expect(screen.queryByRole('radio')).toBeNull();
   });
 
   test('gets premium back on reconnection', async () => {
-    const app = await advanceTimeOffline(8 * DAY_MS);
+    const app = await renderOfflineSubscriber(8 * DAY_MS);
     await setDevSettings(app, { isOffline: false });
     await openPremiumTopic();
     expectPracticeSetup();

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@/domain/time';
 import { launchStores } from '../support/device';
 import {
   createErrorReply,
+  createProxyErrorReply,
   createReply,
   createServerDevice,
   getCheckoutRedirect,
@@ -15,7 +16,7 @@ const launchApp = () => launchStores(createServerDevice());
 
 test.each([
   ['a 500', () => createErrorReply('internal_error', 500), 'unexpected'],
-  ['a proxy error page', () => createReply(undefined, 502), 'unexpected'],
+  ['a proxy error page', createProxyErrorReply, 'unexpected'],
   ['a malformed reply', () => createReply({ plan: 'none' }), 'unexpected'],
   ['a lost connection', () => Promise.reject(new TypeError('Network request failed')), 'offline'],
   ['15 s with no reply', createPendingPromise, 'timeout'],

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { launchStores } from '../support/device';
 import {
   createErrorReply,
+  createProxyErrorReply,
   createReply,
   createServerDevice,
   EMAIL,
@@ -118,6 +119,13 @@ describe('after a 401', () => {
     await Promise.all([restore(app), jest.advanceTimersByTimeAsync(15_000)]);
 
     expect(getStoredSession(app).refreshToken).toBe('refresh-1');
+  });
+
+  test('a proxy error page during the refresh is not reported as offline', async () => {
+    const app = await launchWithStaleToken();
+    app.server.routes['POST /oauth/token'] = createProxyErrorReply;
+
+    expect(await restore(app)).toEqual({ isSuccess: false, failure: 'unexpected' });
   });
 
   test('a refresh that completes after sign-out stores no tokens', async () => {
