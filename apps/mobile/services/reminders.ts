@@ -22,10 +22,20 @@ async function createChannel(): Promise<void> {
   });
 }
 
+/** Android can turn off the channel alone, and then still reports the permission as granted. */
+async function hasPermission(): Promise<boolean> {
+  // On Android 13 and later, `granted` ignores whether notifications are enabled; `status` does not.
+  const { status } = await Notifications.getPermissionsAsync();
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return status === 'granted' && channel?.importance !== Notifications.AndroidImportance.NONE;
+}
+
 async function replaceNotifications(dates: readonly Date[]): Promise<void> {
   await Notifications.cancelAllScheduledNotificationsAsync();
   if (dates.length > 0) await createChannel();
   for (const date of dates) {
+    // iOS rejects a date that has passed, which would leave the later dates unscheduled.
+    if (date.getTime() <= Date.now()) continue;
     await Notifications.scheduleNotificationAsync({
       content: REMINDER_CONTENT,
       trigger: {
@@ -40,10 +50,11 @@ async function replaceNotifications(dates: readonly Date[]): Promise<void> {
 export function createDeviceReminderScheduler(): ReminderScheduler {
   let previousCall: Promise<unknown> = Promise.resolve();
   return {
-    hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
+    hasPermission,
     async requestPermission() {
       await createChannel();
-      return (await Notifications.requestPermissionsAsync()).granted;
+      await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+      return hasPermission();
     },
     schedule(dates) {
       // Overlapping calls would interleave and leave duplicate notifications.
