@@ -16,6 +16,8 @@ export function DeviceWebPage({ url, onLoad, onError }: WebPageProps): ReactElem
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={(request) => request.url.startsWith('https://')}
       setSupportMultipleWindows={false}
+      // The app has no camera or microphone usage string on iOS.
+      mediaCapturePermissionGrantType="deny"
       allowsBackForwardNavigationGestures
       onLoad={onLoad}
       onError={onError}

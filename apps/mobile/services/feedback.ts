@@ -4,7 +4,7 @@ import Toast from 'react-native-toast-message';
 
 export type ToastType = 'success' | 'error' | 'info';
 
-/** Haptic calls reject on a device with no vibration motor. */
+/** Haptics are optional, so a failed call is not reported. */
 function ignoreRejection(): void {}
 
 export function playTapHaptic(): void {
