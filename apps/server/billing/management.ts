@@ -9,12 +9,9 @@ import { readJwtClaims, signJwt } from '../auth/jwt';
 import { generateToken, hashToken } from '../auth/opaqueTokens';
 import { managementLinks, type Purchase } from '../db/schema';
 import { COOKIE_LIFETIME_SECONDS, getCookie, setCookie } from '../http/cookies';
-import { FormError } from '../http/formErrors';
-import type { FormSubmission } from '../http/formRoute';
 import { buildUrl, PAGE_PATHS } from '../http/pages';
 import { getServices } from '../runtime/services';
-import { grantsAccess, isRenewing, selectCurrentPurchase } from './entitlement';
-import { requestRenewalChange } from './provider';
+import { selectCurrentPurchase } from './entitlement';
 import { findSessionPurchases } from './purchases';
 import { assertListedReturnUri } from './returnUri';
 
@@ -43,7 +40,7 @@ export async function createManagementLink(
   return { url: new URL(path, config.PUBLIC_URL).href };
 }
 
-/** Exchanges a link's token for the subscription page's cookie. Returns false for a spent link. */
+/** Exchanges `token` for the subscription page's cookie. Returns false if it is used or expired. */
 export async function redeemManagementLink(token: string): Promise<boolean> {
   const { database } = getServices();
   const [link] = await database
@@ -76,23 +73,4 @@ export async function findSubscriptionAccess(): Promise<SubscriptionAccess | und
     theme: claims.theme,
     purchase: selectCurrentPurchase(owner.purchases),
   };
-}
-
-/** A subscription whose renewal payment is overdue grants no access but can still be cancelled. */
-export function getAvailableChange(purchase: Purchase): 'cancel' | 'resume' | undefined {
-  if (isRenewing(purchase)) return 'cancel';
-  return purchase.status === 'cancelled' && grantsAccess(purchase) ? 'resume' : undefined;
-}
-
-export async function submitRenewalChange({ fields }: FormSubmission): Promise<string> {
-  const access = await findSubscriptionAccess();
-  if (!access) throw new FormError('invalidLink');
-
-  const { purchase } = access;
-  const change = purchase && getAvailableChange(purchase);
-  // A stale page or a repeated post asks for a change that no longer applies.
-  if (!purchase || !change || change !== fields.change) return PAGE_PATHS.subscription;
-
-  await requestRenewalChange(change, purchase.id);
-  return buildUrl(PAGE_PATHS.subscription, { requested: change });
 }

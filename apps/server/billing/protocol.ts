@@ -3,6 +3,8 @@ import { pageThemeSchema, planIdSchema } from '@hardhat-ready/api-contract';
 import { Webhook, WebhookVerificationError } from 'standardwebhooks';
 import { z } from 'zod';
 
+export const renewalChangeSchema = z.enum(['cancel', 'resume']);
+
 /** The server posts these to PAYMENT_PROVIDER_URL. */
 export const providerCommandSchema = z.discriminatedUnion('type', [
   z.object({
@@ -16,7 +18,7 @@ export const providerCommandSchema = z.discriminatedUnion('type', [
     returnUri: z.string(),
     theme: pageThemeSchema.optional(),
   }),
-  z.object({ type: z.enum(['cancel', 'resume']), purchaseId: z.uuid() }),
+  z.object({ type: renewalChangeSchema, purchaseId: z.uuid() }),
 ]);
 
 export const providerCheckoutResponseSchema = z.object({ url: z.url({ protocol: /^https?$/ }) });
@@ -40,6 +42,7 @@ export const purchaseEventSchema = z
     message: 'status must be active or refunded for the lifetime plan',
   });
 
+export type RenewalChange = z.infer<typeof renewalChangeSchema>;
 export type ProviderCommand = z.infer<typeof providerCommandSchema>;
 export type CheckoutCommand = Extract<ProviderCommand, { type: 'checkout' }>;
 export type PurchaseEvent = z.infer<typeof purchaseEventSchema>;

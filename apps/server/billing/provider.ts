@@ -6,6 +6,7 @@ import {
   providerCheckoutResponseSchema,
   type CheckoutCommand,
   type ProviderCommand,
+  type RenewalChange,
 } from './protocol';
 
 export function getProviderConfig(): { url: string; secret: string } {
@@ -50,9 +51,6 @@ export async function requestPaymentPage(command: CheckoutCommand): Promise<stri
 }
 
 /** The stored purchase changes only when the provider's event arrives. */
-export async function requestRenewalChange(
-  type: 'cancel' | 'resume',
-  purchaseId: string,
-): Promise<void> {
+export async function requestRenewalChange(type: RenewalChange, purchaseId: string): Promise<void> {
   await sendCommand({ type, purchaseId });
 }

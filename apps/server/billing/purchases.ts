@@ -35,9 +35,9 @@ export async function findSessionPurchases(
   sessionId: string,
 ): Promise<{ userId: string; purchases: Purchase[] } | undefined> {
   const rows = await buildSessionPurchasesQuery(getServices().database, sessionId);
-  return (
-    rows[0] && { userId: rows[0].userId, purchases: rows.flatMap((row) => row.purchase ?? []) }
-  );
+  const [firstRow] = rows;
+  if (!firstRow) return undefined;
+  return { userId: firstRow.userId, purchases: rows.flatMap((row) => row.purchase ?? []) };
 }
 
 /** Asks the provider to cancel each renewing subscription among `candidates`. */

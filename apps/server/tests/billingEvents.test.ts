@@ -6,7 +6,14 @@ import type { PurchaseEvent } from '../billing/protocol';
 import { generateSecrets } from '../dev/secrets';
 import { startTestServer } from '../dev/testServer';
 import { createAccount, type Account } from './support/accounts';
-import { buyPlan, FUTURE_TIME, getEntitlement, openCheckout, sendEvent } from './support/billing';
+import {
+  buyPlan,
+  FUTURE_TIME,
+  getEntitlement,
+  openCheckout,
+  PAST_TIME,
+  sendEvent,
+} from './support/billing';
 import { describeRefusal } from './support/http';
 
 const server = await startTestServer();
@@ -98,8 +105,6 @@ describe('refusal', () => {
 });
 
 describe('entitlement', () => {
-  const PAST_TIME = '2020-01-01T00:00:00.000Z';
-
   test.each([
     ['active', FUTURE_TIME, { plan: 'monthly', status: 'active', expiresAt: FUTURE_TIME }],
     ['cancelled', FUTURE_TIME, { plan: 'monthly', status: 'cancelledActive' }],

@@ -2,7 +2,13 @@ import { API_PATHS } from '@hardhat-ready/api-contract';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { startTestServer } from '../dev/testServer';
 import { createAccount, deleteAccount, submitSignIn, type Account } from './support/accounts';
-import { buyPlan, getEntitlement, openCheckout, sendEvent } from './support/billing';
+import {
+  buyPlan,
+  getEntitlement,
+  makeRenewalOverdue,
+  openCheckout,
+  sendEvent,
+} from './support/billing';
 import { describeRefusal, getRedirectParameter, requestWithToken } from './support/http';
 
 const server = await startTestServer();
@@ -27,6 +33,13 @@ test('a cancel command does not restore a refunded subscription', async () => {
   await provider.refundPurchase(purchaseId);
   await provider.handleCommand({ type: 'cancel', purchaseId });
   expect(await getEntitlement(server, account)).toMatchObject({ plan: 'none' });
+});
+
+test('buying a plan cancels a subscription whose renewal is overdue', async () => {
+  const subscriptionId = await buyPlan(server, account, 'monthly');
+  await makeRenewalOverdue(server, subscriptionId);
+  await buyPlan(server, account, 'yearly');
+  expect(provider.purchases.get(subscriptionId)?.status).toBe('cancelled');
 });
 
 describe('buying lifetime with a subscription', () => {

@@ -10,6 +10,7 @@ import type { Account } from './accounts';
 import { postJson, requestWithToken, type Target } from './http';
 
 export const RETURN_URI = 'hardhatready://billing';
+export const PAST_TIME = '2020-01-01T00:00:00.000Z';
 export const FUTURE_TIME = '2099-01-01T00:00:00.000Z';
 
 export function requestCheckout(
@@ -36,6 +37,17 @@ export async function buyPlan(server: Target, account: Account, planId: PlanId) 
   const { checkoutId, url } = await openCheckout(server, account, planId);
   await submitPaymentPage(url, 'pay');
   return checkoutId;
+}
+
+/** Moves the end of the paid period into the past and leaves the subscription renewing. */
+export function makeRenewalOverdue({ paymentProvider }: TestServer, purchaseId: string) {
+  const purchase = paymentProvider.purchases.get(purchaseId)!;
+  paymentProvider.purchases.set(purchaseId, {
+    ...purchase,
+    sequence: purchase.sequence + 1,
+    expiresAt: PAST_TIME,
+  });
+  return paymentProvider.deliverEvent(purchaseId);
 }
 
 export async function getEntitlement(server: Target, account: Account) {

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
+import type { RenewalChange } from '@/billing/protocol';
 import { Notice } from '@/components/Notice';
 import { buildUrl, PAGE_PATHS } from '@/http/pages';
 
 interface Props {
-  requestedChange: string | undefined;
-  availableChange: 'cancel' | 'resume';
+  requestedChange: RenewalChange | undefined;
+  availableChange: RenewalChange;
 }
 
 export function ChangeNotice({ requestedChange, availableChange }: Props): ReactElement | null {
@@ -26,7 +27,7 @@ export function ChangeNotice({ requestedChange, availableChange }: Props): React
   return (
     <Notice
       tone="success"
-      message={availableChange === 'resume' ? 'Subscription cancelled.' : 'Subscription resumed.'}
+      message={requestedChange === 'cancel' ? 'Subscription cancelled.' : 'Subscription resumed.'}
     />
   );
 }

@@ -2,12 +2,7 @@ import type { ReactElement } from 'react';
 import { getEntitlementStatus } from '@/billing/entitlement';
 import { formatDate, formatPlanPrice } from '@/billing/planText';
 import type { Purchase } from '@/db/schema';
-
-const STATUS_TEXT = {
-  active: { badge: 'Active', tone: 'success', dateLabel: 'Renews' },
-  cancelledActive: { badge: 'Cancelled', tone: 'warning', dateLabel: 'Ends' },
-  expired: { badge: 'Payment due', tone: 'error', dateLabel: 'Due since' },
-};
+import { STATUS_TEXT } from './statusText';
 
 export function SubscriptionDetails({ purchase }: { purchase: Purchase }): ReactElement {
   const { badge, tone, dateLabel } = STATUS_TEXT[getEntitlementStatus(purchase)];

@@ -1,31 +1,23 @@
-import { CheckBadgeIcon, CreditCardIcon } from '@heroicons/react/24/outline';
 import type { Metadata } from 'next';
 import type { ReactElement } from 'react';
-import { findSubscriptionAccess, getAvailableChange } from '@/billing/management';
+import { getEntitlementStatus } from '@/billing/entitlement';
+import { findSubscriptionAccess } from '@/billing/management';
 import { PLAN_NAMES } from '@/billing/planText';
+import { renewalChangeSchema } from '@/billing/protocol';
+import { getAvailableChange } from '@/billing/renewalChange';
 import { AppLink } from '@/components/AppLink';
 import { Hero } from '@/components/Hero';
 import { InvalidLinkPage } from '@/components/InvalidLinkPage';
-import { Message } from '@/components/Message';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { getFieldErrors } from '@/http/formErrors';
-import { FORM_PATHS, readQuery, type PageProps } from '@/http/pages';
+import { buildUrl, FORM_PATHS, readQuery, type PageProps } from '@/http/pages';
 import { ChangeNotice } from './ChangeNotice';
+import { NoRenewalMessage } from './NoRenewalMessage';
+import { STATUS_TEXT } from './statusText';
 import { SubscriptionDetails } from './SubscriptionDetails';
 
 export const metadata: Metadata = { title: 'Your subscription' };
-
-const CHANGE_TEXT = {
-  cancel: {
-    label: 'Cancel subscription',
-    summary: 'Cancel any time. You keep the days you’ve paid for.',
-  },
-  resume: {
-    label: 'Resume subscription',
-    summary: 'You won’t be charged again unless you resume.',
-  },
-};
 
 export default async function SubscriptionPage(props: PageProps): Promise<ReactElement> {
   const query = await readQuery(props);
@@ -37,15 +29,7 @@ export default async function SubscriptionPage(props: PageProps): Promise<ReactE
   if (!purchase || !change) {
     return (
       <Page theme={theme} actions={<AppLink href={returnUri} />}>
-        {purchase?.planId === 'lifetime' ? (
-          <Message icon={CheckBadgeIcon} tone="success" title="Premium for life">
-            You paid once. There’s nothing to renew or cancel.
-          </Message>
-        ) : (
-          <Message icon={CreditCardIcon} tone="info" title="No subscription">
-            You aren’t being charged. You can choose a plan in the app.
-          </Message>
-        )}
+        <NoRenewalMessage purchase={purchase} />
       </Page>
     );
   }
@@ -53,21 +37,26 @@ export default async function SubscriptionPage(props: PageProps): Promise<ReactE
   return (
     <Page
       theme={theme}
-      formAction={FORM_PATHS.subscription}
+      formAction={buildUrl(FORM_PATHS.subscription, { theme })}
       actions={
         <>
-          <button className={change === 'cancel' ? 'button destructive' : 'button'}>
-            {CHANGE_TEXT[change].label}
-          </button>
+          {change === 'cancel' ? (
+            <button className="button destructive">Cancel subscription</button>
+          ) : (
+            <button className="button">Resume subscription</button>
+          )}
           <AppLink href={returnUri} variant="link" />
         </>
       }
     >
       <Hero eyebrow="Your subscription" title={`${PLAN_NAMES[purchase.planId]} Premium`}>
-        {CHANGE_TEXT[change].summary}
+        {STATUS_TEXT[getEntitlementStatus(purchase)].summary}
       </Hero>
       <Notice tone="error" message={getFieldErrors(query.error).form} />
-      <ChangeNotice requestedChange={query.requested} availableChange={change} />
+      <ChangeNotice
+        requestedChange={renewalChangeSchema.safeParse(query.requested).data}
+        availableChange={change}
+      />
       <SubscriptionDetails purchase={purchase} />
       <input type="hidden" name="change" value={change} />
     </Page>

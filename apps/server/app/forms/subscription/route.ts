@@ -1,4 +1,4 @@
-import { submitRenewalChange } from '@/billing/management';
+import { submitRenewalChange } from '@/billing/renewalChange';
 import { createFormRoute } from '@/http/formRoute';
 import { PAGE_PATHS } from '@/http/pages';
 
