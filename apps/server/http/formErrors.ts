@@ -1,8 +1,13 @@
+import { MIN_PASSWORD_LENGTH } from '../auth/credentialRules';
+
 /** A failed form post redirects to its page with one of these keys as the `error` parameter. */
 const FORM_ERRORS = {
   invalidEmail: { field: 'email', message: 'Enter an email address like name@example.com.' },
   emailTaken: { field: 'email', message: 'That email already has an account. Sign in instead.' },
-  passwordTooShort: { field: 'password', message: 'Use at least 8 characters.' },
+  passwordTooShort: {
+    field: 'password',
+    message: `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+  },
   passwordTooLong: { field: 'password', message: 'That password is too long. Try a shorter one.' },
   wrongCredentials: {
     field: 'password',
