@@ -56,6 +56,8 @@
 .content > .link {
   align-self: start;
   margin-block: -12px;
+  padding-block: 12px;
+  text-align: start;
   font-size: 0.875rem;
 }
 

@@ -14,7 +14,8 @@ body {
 }
 
 h1 {
-  font-size: 1.625rem;
+  /* The limit keeps a long word on one line with enlarged text. */
+  font-size: min(1.625rem, 13vw);
   font-weight: 700;
   line-height: 1.2;
   letter-spacing: -0.02em;
@@ -57,7 +58,7 @@ svg {
   min-height: 56px;
   border-bottom: 1px solid var(--border);
   background: var(--surface);
-  font-size: 1.125rem;
+  font-size: min(1.125rem, 9vw);
   font-weight: 600;
 }
 
@@ -114,6 +115,10 @@ svg {
 .message strong {
   color: var(--text);
   font-weight: 600;
+}
+.message .recipient {
+  display: block;
+  margin-bottom: 8px;
 }
 .message > svg {
   width: 96px;

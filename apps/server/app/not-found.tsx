@@ -1,8 +1,11 @@
 import { MapIcon } from '@heroicons/react/24/outline';
+import type { Metadata } from 'next';
 import type { ReactElement } from 'react';
 import { AppLink } from '@/components/AppLink';
 import { Message } from '@/components/Message';
 import { Page } from '@/components/Page';
+
+export const metadata: Metadata = { title: 'Page not found' };
 
 export default function NotFoundPage(): ReactElement {
   return (

@@ -27,12 +27,7 @@ export default async function CheckEmailPage(props: PageProps): Promise<ReactEle
       }
     >
       <Message icon={EnvelopeIcon} tone="info" title="Check your email">
-        {email && (
-          <>
-            <strong>{email}</strong>
-            <br />
-          </>
-        )}
+        {email && <strong className="recipient">{email}</strong>}
         If that email has an account, a reset link is on its way. It works for{' '}
         {RESET_LINK_LIFETIME_MINUTES} minutes. Look in your junk mail too.
       </Message>
