@@ -35,7 +35,7 @@ function getAppClient(): OAuth2Server.Client {
 
 async function saveCodeGrant(user: CodeGrantUser, refreshToken: string): Promise<void> {
   await createSession(user.sessionId, user.id, refreshToken);
-  // A reset that ran after the code was spent found neither the code nor this session.
+  // A reset that ran after the code was used found neither the code nor this session.
   if (!(await isPasswordUnchanged(user))) {
     throw new OAuth2Server.InvalidGrantError('Invalid grant: authorization code is invalid');
   }

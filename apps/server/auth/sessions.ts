@@ -73,24 +73,24 @@ export function rotateRefreshToken(
       .update(sessions)
       .set({ expiresAt: getSessionExpiry() })
       .where(eq(sessions.id, sessionId));
-    const [used] = await transaction
+    const [usedRow] = await transaction
       .select()
       .from(refreshTokens)
       .where(eq(refreshTokens.tokenHash, usedHash));
-    if (!used) return false;
+    if (!usedRow) return false;
 
     await transaction
       .delete(refreshTokens)
       .where(
         and(
           eq(refreshTokens.sessionId, sessionId),
-          lte(refreshTokens.generation, used.generation),
+          lte(refreshTokens.generation, usedRow.generation),
           ne(refreshTokens.tokenHash, usedHash),
         ),
       );
     await transaction
       .insert(refreshTokens)
-      .values({ tokenHash: hashToken(nextToken), sessionId, generation: used.generation + 1 });
+      .values({ tokenHash: hashToken(nextToken), sessionId, generation: usedRow.generation + 1 });
     return true;
   });
 }

@@ -8,7 +8,7 @@ import {
   sessions,
 } from './schema';
 
-/** Reclaims space only: every read checks expiry itself. */
+/** Reclaims space only: an expired row is refused whether or not it has been deleted. */
 export async function deleteExpiredRows(database: Database): Promise<void> {
   const now = new Date();
   for (const table of [authorizationCodes, managementLinks, passwordResets, sessions]) {

@@ -22,8 +22,10 @@ export interface DownloadFaultProxy {
 
 /** Returns the index in `body` of the byte at `percent` of the whole file. */
 function getFaultIndex(body: Buffer, contentRange: string | null, percent: number): number {
-  const [, start = 0, fileSize = body.length] = /(\d+)-\d+\/(\d+)/.exec(contentRange ?? '') ?? [];
-  return Math.max(0, Math.floor((Number(fileSize) * percent) / 100) - Number(start));
+  const range = /(?<start>\d+)-\d+\/(?<size>\d+)/.exec(contentRange ?? '')?.groups;
+  const startOffset = range ? Number(range.start) : 0;
+  const fileSize = range ? Number(range.size) : body.length;
+  return Math.max(0, Math.floor((fileSize * percent) / 100) - startOffset);
 }
 
 async function forwardDownload(

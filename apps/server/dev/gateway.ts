@@ -3,7 +3,8 @@ import type { Socket } from 'node:net';
 import cors from 'cors';
 import type { Express, RequestHandler, Router } from 'express';
 import { createProxyMiddleware } from 'http-proxy-middleware';
-import { renderInbox, type MailCatcher } from './mailCatcher';
+import { renderInbox } from './inboxPage';
+import type { MailCatcher } from './mailCatcher';
 import type { PaymentProviderStandIn } from './payments/provider';
 import { createPaymentRouter, createPurchasesRouter } from './payments/routes';
 

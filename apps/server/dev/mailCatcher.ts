@@ -1,9 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import escapeHtml from 'escape-html';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-import { renderDevPage } from './devPage';
 
 export interface CaughtMail {
   to: string;
@@ -41,24 +39,4 @@ export async function startMailCatcher(): Promise<MailCatcher> {
     messages,
     stop: () => new Promise((resolve) => smtpServer.close(resolve)),
   };
-}
-
-function renderMail({ to, subject, text, link }: CaughtMail): string {
-  return `<dl class="details">
-      <div><dt>To</dt><dd>${escapeHtml(to)}</dd></div>
-      <div><dt>Subject</dt><dd>${escapeHtml(subject)}</dd></div>
-      <div><dd class="caption" style="white-space: pre-line; font-weight: 400">${escapeHtml(text)}</dd></div>
-    </dl>
-    ${link ? `<a class="button" href="${escapeHtml(link)}">Open link</a>` : ''}`;
-}
-
-export function renderInbox(messages: CaughtMail[]): string {
-  return renderDevPage({
-    title: 'Mail',
-    summary:
-      messages.length > 0
-        ? 'Newest first. None of it was delivered.'
-        : 'No mail yet. Ask for a password reset, then reload.',
-    contentHtml: messages.map(renderMail).join(''),
-  });
 }

@@ -1,26 +1,15 @@
-import { timingSafeEqual } from 'node:crypto';
 import type { ManifestEntry } from '@hardhat-ready/api-contract';
 import type { Pack } from '@hardhat-ready/content';
 import { findPackFaults } from '@hardhat-ready/content/pack-rules';
 import { sql } from 'drizzle-orm';
-import { hashToken } from '../auth/opaqueTokens';
 import { runTransaction } from '../db/client';
 import { packs } from '../db/schema';
 import { ApiError } from '../http/apiError';
-import { getBearerToken } from '../http/headers';
 import { getServices } from '../runtime/services';
 import { loadBaseline } from './baseline';
 import { createPackFile } from './packFile';
 import { createInvalidPackError } from './parsePack';
 import { listLatestPacks } from './queries';
-
-export function authenticateEditor(request: Request): void {
-  // Digests have the equal lengths that timingSafeEqual requires.
-  const expectedDigest = Buffer.from(hashToken(getServices().config.EDITOR_TOKEN));
-  if (!timingSafeEqual(Buffer.from(hashToken(getBearerToken(request))), expectedDigest)) {
-    throw new ApiError('unauthorized', 'The Bearer token is not EDITOR_TOKEN');
-  }
-}
 
 export async function publishPack(pack: Pack): Promise<ManifestEntry> {
   const { database, packCache } = getServices();

@@ -1,8 +1,9 @@
 import { MAX_PACK_BYTES } from '@hardhat-ready/api-contract';
+import { authenticateEditor } from '@/auth/editorToken';
 import { parseJson, readBody } from '@/http/body';
 import { createRoute } from '@/http/route';
 import { parsePack } from '@/packs/parsePack';
-import { authenticateEditor, publishPack } from '@/packs/publish';
+import { publishPack } from '@/packs/publish';
 
 export const POST = createRoute(async (request) => {
   authenticateEditor(request);

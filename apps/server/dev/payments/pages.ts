@@ -45,7 +45,7 @@ function renderPurchase({ purchaseId, planId, status, expiresAt }: PurchaseEvent
     Expires: expiresAt ? formatDate(new Date(expiresAt)) : 'Never',
   });
   return `${details}
-    <form method="post" style="display: flex; justify-content: space-evenly">
+    <form method="post" style="display: flex; flex-wrap: wrap; justify-content: space-evenly">
       <input type="hidden" name="purchaseId" value="${escapeHtml(purchaseId)}">
       ${expiresAt ? renderButton('renew', 'Renew') + renderButton('expire', 'Expire') : ''}
       ${renderButton('refund', 'Refund')}

@@ -24,12 +24,14 @@ async function applyCheckoutAction(
   if (action === 'refuse') return 'refused';
 
   provider.chargeCheckout(purchaseId);
-  if (action === 'pay') await provider.deliverEvent(purchaseId);
-  else
+  if (action === 'pay') {
+    await provider.deliverEvent(purchaseId);
+  } else {
     setTimeout(
       () => provider.deliverEvent(purchaseId).catch(console.error),
       SLOW_CONFIRMATION_MS,
     ).unref();
+  }
   return 'paid';
 }
 
@@ -41,17 +43,12 @@ export function createPaymentRouter(provider: PaymentProviderStandIn, publicUrl:
     PROVIDER_COMMANDS_PATH,
     express.raw({ type: () => true }),
     async (request, response) => {
-      if (
-        !hasValidSignature(
-          provider.secret,
-          request.body ?? Buffer.alloc(0),
-          request.headers as Record<string, string>,
-        )
-      ) {
+      const body: Buffer = request.body ?? Buffer.alloc(0);
+      if (!hasValidSignature(provider.secret, body, request.headers as Record<string, string>)) {
         response.sendStatus(401);
         return;
       }
-      const command = providerCommandSchema.parse(JSON.parse(request.body.toString()));
+      const command = providerCommandSchema.parse(JSON.parse(body.toString()));
       const status = await provider.handleCommand(command);
       const hasPaymentPage = command.type === 'checkout' && status === 200;
       response
