@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
-import { expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { spawnNext } from '../dev/nextProcess';
 import { generateSecrets } from '../dev/secrets';
 import { parseConfig } from '../runtime/config';
@@ -43,12 +43,23 @@ test("lists only the app's redirect URIs by default", () => {
   ]);
 });
 
-test('the server exits with code 1 and names a missing variable', async () => {
-  const child = spawnNext(
-    ['start', '--hostname', '127.0.0.1', '--port', '0'],
-    { ...environment, DATABASE_URL: '' },
-    'pipe',
-  );
-  const [errorOutput, [exitCode]] = await Promise.all([text(child.stderr!), once(child, 'exit')]);
-  expect([exitCode, errorOutput]).toEqual([1, expect.stringContaining('DATABASE_URL is required')]);
+describe('starting the server without DATABASE_URL', () => {
+  let errorOutput: string;
+  let exitCode: number;
+  beforeAll(async () => {
+    const child = spawnNext(
+      ['start', '--hostname', '127.0.0.1', '--port', '0'],
+      { ...environment, DATABASE_URL: '' },
+      'pipe',
+    );
+    [errorOutput, [exitCode]] = await Promise.all([text(child.stderr!), once(child, 'exit')]);
+  });
+
+  test('exits with code 1', () => {
+    expect(exitCode).toBe(1);
+  });
+
+  test('names the variable', () => {
+    expect(errorOutput).toContain('DATABASE_URL is required');
+  });
 });

@@ -3,9 +3,9 @@ import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { startTestServer } from '../dev/testServer';
 import { createAccount, requestRefresh, submitSignIn } from './support/accounts';
+import { startDatabaseProxy } from './support/databaseProxy';
 import { getRedirectParameter, requestWithToken } from './support/http';
 import { createTranslationPack } from './support/packs';
-import { startDatabaseProxy } from './support/tcpProxy';
 
 const CLIENT_COUNT = 20;
 // More restarts than the pool has connections, so that one leak per restart would exhaust it.
