@@ -1,9 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { MINUTE_MS } from '@/domain/time';
+import { DAY_MS, MINUTE_MS } from '@/domain/time';
 import { answerStatement, startGame } from '../support/gameActions';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
-
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 function recordStreakEndingTwoDaysAgo({ stores, moveClock }) {
   for (let day = 0; day < 5; day++) {

@@ -3,12 +3,12 @@ import {
   finishUtterances,
   getUnderlinedTexts,
   getYellowTexts,
-  longPress,
+  longPressWord,
   openFirstChapter,
 } from '../support/guideActions';
 import { openTab, pressControl, renderApp, restartApp } from '../support/renderApp';
 
-test('acceptance check 10: sentences are marked in turn, and a highlight outlives a restart', async () => {
+test('acceptance check 10: sentences are marked in turn, and a highlight persists after a restart', async () => {
   const app = await renderApp({ device: createGuideDevice() });
   await openFirstChapter();
 
@@ -16,7 +16,7 @@ test('acceptance check 10: sentences are marked in turn, and a highlight outlive
   expect(getUnderlinedTexts()).toEqual(['Falls kill.']);
   await finishUtterances(app);
   expect(getUnderlinedTexts()).toEqual(['Use a platform, e.g. a tower.']);
-  await longPress(1, 4);
+  await longPressWord(1, 4);
 
   await restartApp(app);
   await openTab('Guide');

@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { FlatList, ScrollView } from 'react-native';
 import { MINUTE_MS } from '@/domain/time';
 import { advanceTime, backgroundApp, openTab, pressControl, renderApp } from '../support/renderApp';
 import { chooseAnswer, startMock, startPractice, submitMock } from '../support/screenActions';
+import { getLatestAttempt } from '../support/storeActions';
 
 async function answerMockCorrectly(app, questionCount) {
   for (let index = 0; index < questionCount; index++) {
@@ -10,8 +12,12 @@ async function answerMockCorrectly(app, questionCount) {
   }
 }
 
-function getLatestAttempt(app) {
-  return app.stores.history.getState().latestAttempt.attempt;
+/** A list mounts the rows after its first screenful only once it has a layout. */
+async function layOutTopicList() {
+  const list = screen.UNSAFE_getByType(FlatList).findByType(ScrollView);
+  fireEvent(list, 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } });
+  fireEvent(list, 'contentSizeChange', 390, 2000);
+  await advanceTime(1000);
 }
 
 test('acceptance check 2: a mock that times out with 30 correct shows 30/50 and Fail', async () => {
@@ -23,7 +29,7 @@ test('acceptance check 2: a mock that times out with 30 correct shows 30/50 and 
 
   expect(screen.getByRole('img', { name: '30 out of 50' })).toBeOnTheScreen();
   expect(screen.getByText('Fail')).toBeOnTheScreen();
-  expect(getLatestAttempt(app).state).toBe('expired');
+  expect(getLatestAttempt(app.stores).state).toBe('expired');
 });
 
 test('acceptance check 3: a mock with 45 correct shows Pass and adds exactly 100 XP', async () => {
@@ -46,12 +52,13 @@ test('acceptance check 4: a mock backgrounded for 46 minutes is submitted as exp
   await backgroundApp(app, 46 * MINUTE_MS);
 
   expect(screen.getByText(/^Time ran out/)).toBeOnTheScreen();
-  expect(getLatestAttempt(app)).toMatchObject({ state: 'expired', durationSec: 2700 });
+  expect(getLatestAttempt(app.stores)).toMatchObject({ state: 'expired', durationSec: 2700 });
 });
 
 test('acceptance check 6: topic 10 opens the Paywall for a free user', async () => {
   await renderApp();
   await openTab('Practice');
+  await layOutTopicList();
 
   await pressControl('General Responsibilities, 50 questions, Locked');
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openMenuItem, openTab, pressControl, renderApp } from '../support/renderApp';
-import { chooseAnswer, startPractice } from '../support/screenActions';
+import { chooseAnswer, completePracticeSet, startPractice } from '../support/screenActions';
 
 async function openWrongAnswers() {
   await openMenuItem('Flashcards');
@@ -30,11 +30,7 @@ test('acceptance check 5: a question answered wrongly appears in Wrong Answers',
 
 test('acceptance check 5: a later correct answer removes the question from Wrong Answers', async () => {
   const app = await renderApp();
-  await startPractice();
-  for (let index = 0; index < 10; index++) {
-    await chooseAnswer(app, 'practice', index > 0);
-    await pressControl(index < 9 ? 'Next' : 'See result');
-  }
+  await completePracticeSet(app, 9);
   await pressControl(/^Try your mistakes again/);
   await chooseAnswer(app, 'practice', true);
   await pressControl('Close');

@@ -1,7 +1,12 @@
 import { getRemainingSeconds } from '@/domain/mockExam';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { launchStores } from '../support/device';
-import { answerMockQuestions, completeFreeMock, startFreeMock } from '../support/storeActions';
+import {
+  answerMockQuestions,
+  completeFreeMock,
+  getLatestAttempt,
+  startFreeMock,
+} from '../support/storeActions';
 
 async function launchWithMock() {
   const app = await launchStores();
@@ -9,14 +14,15 @@ async function launchWithMock() {
   return app;
 }
 
-function getLatestAttempt(stores) {
-  return stores.history.getState().latestAttempt.attempt;
-}
-
-test('44 correct fails and gives no XP', async () => {
+test('44 correct fails', async () => {
   const { stores } = await launchStores();
   completeFreeMock(stores, 44);
   expect(getLatestAttempt(stores).passed).toBe(false);
+});
+
+test('a failed mock gives no XP', async () => {
+  const { stores } = await launchStores();
+  completeFreeMock(stores, 44);
   expect(stores.progress.getState().totalXp).toBe(0);
 });
 
@@ -57,7 +63,7 @@ test('a clock rollback gains no time and does not stop the countdown', async () 
   expect(getRemainingSeconds(stores.mock.getState().session.timer)).toBe(2040);
 });
 
-test('an abandoned mock reaches no statistic', async () => {
+test('an abandoned mock changes no statistic', async () => {
   const { stores } = await launchWithMock();
   answerMockQuestions(stores, 50);
   stores.mock.getState().abandon();

@@ -42,7 +42,8 @@ test('selects whole case studies with their questions together', () => {
   );
 
   const caseStudyIds = questionIds.map((id) => library.getQuestionSummary(id).caseStudyId);
-  expect(caseStudyIds).toEqual([...new Set(caseStudyIds)].flatMap((id) => [id, id, id]));
+  const [first, second, third] = new Set(caseStudyIds);
+  expect(caseStudyIds).toEqual([first, first, first, second, second, second, third, third, third]);
 });
 
 test('gives every option order over many attempts', () => {
@@ -54,23 +55,26 @@ test('gives every option order over many attempts', () => {
 });
 
 test.each([
-  ['a wrong latest answer', [true, true, true, true, true, false], true],
-  ['75% accuracy', [false, true, true, true], true],
-  ['80% accuracy', [false, true, true, true, true], false],
-])('isWeakQuestion with %s', async (_title, outcomes, expected) => {
+  ['a wrong latest answer', true, [true, true, true, true, true, false]],
+  ['75% accuracy', true, [false, true, true, true]],
+  ['80% accuracy', false, [false, true, true, true, true]],
+])('with %s, isWeakQuestion is %s', async (_title, expected, outcomes) => {
   expect(isWeakQuestion(await getStatAfter(outcomes))).toBe(expected);
 });
 
 test.each([
-  ['7 of 10', 7, 10, true],
-  ['8 of 10', 8, 10, false],
-  ['0 of 9', 0, 9, false],
-])('a topic with %s right: isWeak', async (_title, correctCount, answerCount, expected) => {
-  const { stores } = await launchStores();
-  completePractice(stores, getTopicQuestionIds(1, answerCount), correctCount);
-  const { questionStats } = stores.progress.getState();
-  expect(getTopicProgress(library.getTopicQuestions(1), questionStats).isWeak).toBe(expected);
-});
+  [7, 10, true],
+  [8, 10, false],
+  [0, 9, false],
+])(
+  'with %i of %i correct in a topic, isWeak is %s',
+  async (correctCount, answerCount, expected) => {
+    const { stores } = await launchStores();
+    completePractice(stores, getTopicQuestionIds(1, answerCount), correctCount);
+    const { questionStats } = stores.progress.getState();
+    expect(getTopicProgress(library.getTopicQuestions(1), questionStats).isWeak).toBe(expected);
+  },
+);
 
 test('a right answer after a clock rollback is the latest answer', async () => {
   const { stores, moveClock } = await launchStores();
@@ -102,7 +106,7 @@ test('launch closes a practice whose question is no longer in the content', asyn
   app.stores.practice.getState().start({ title: 'Practice', questionIds: ['q-99-001'] });
   await app.stores.storage.flush();
 
-  const { stores } = await launchStores({ services: app.services, devSettings: app.devSettings });
+  const { stores } = await launchStores(app);
 
   expect(stores.practice.getState().session).toBeNull();
 });

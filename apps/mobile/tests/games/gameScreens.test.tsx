@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { MINUTE_MS } from '@/domain/time';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { answerStatement, getShownStatement, openGame, startGame } from '../support/gameActions';
 import {
   advanceTime,
@@ -84,7 +84,7 @@ describe('round lifecycle', () => {
 
   test('starts from 0 on Play again', async () => {
     await startSprint(1);
-    await advanceTime(MINUTE_MS);
+    await advanceTime(MINUTE_MS + SECOND_MS);
 
     await pressControl('Play again');
 

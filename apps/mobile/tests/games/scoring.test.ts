@@ -1,117 +1,21 @@
-import { bundledContent } from '@hardhat-ready/content/bundle';
 import * as hazardSpot from '@/domain/games/hazardSpot';
 import * as quickFire from '@/domain/games/quickFire';
 import * as fillIn from '@/domain/games/ruleFillIn';
 import * as signMatch from '@/domain/games/signMatch';
 import * as ppe from '@/domain/games/sortThePpe';
 import * as sprint from '@/domain/games/trueFalseSprint';
-import { createSeededRandom, shuffleItems } from '@/domain/random';
-import { library } from '../support/device';
+import {
+  checkTiles,
+  createSetup,
+  getHiddenHazards,
+  getUnmatchedSigns,
+  PLAYERS,
+  playTurns,
+  signs,
+} from './players';
 
-const games = bundledContent.loadGames();
-const signs = bundledContent.loadImages().filter(({ kind }) => kind === 'sign');
-const SKY_POINTS = [20, 60, 100, 140].map((x) => ({ x, y: 2 }));
-
-function createSetup(seed = 'test', options = {}) {
-  return { random: createSeededRandom(seed), isUntimed: false, isDescribed: false, ...options };
-}
-
-function pickItem(items, random) {
-  return items[Math.floor(random() * items.length)];
-}
-
-function getUnmatchedSigns(round) {
-  return round.boards[round.boardIndex].signs.filter(
-    ({ id }) => !round.matchedSignIds.includes(id),
-  );
-}
-
-function getHiddenHazards(round) {
-  return hazardSpot.getHiddenHazards(hazardSpot.getCurrentSearch(round));
-}
-
-// Each `playTurn` makes the right move, or a random one when it is given `random`.
-const PLAYERS = {
-  signMatch: {
-    createRound: (setup) => signMatch.createSignMatchRound(signs, setup),
-    playTurn(round, random) {
-      const unmatchedSigns = getUnmatchedSigns(round);
-      const meaning = random ? pickItem(unmatchedSigns, random) : unmatchedSigns[0];
-      return signMatch.pairSign(round, unmatchedSigns[0], meaning.id);
-    },
-  },
-  trueFalseSprint: {
-    createRound: (setup) => sprint.createSprintRound(games.statements, setup),
-    playTurn(round, random) {
-      if (round.isRevealed) return sprint.showNextStatement(round);
-      const isTrue = random ? random() < 0.5 : round.statements[round.statementIndex].isTrue;
-      return sprint.advanceSprintTimer(sprint.answerStatement(round, isTrue), random ? 400 : 3600);
-    },
-  },
-  hazardSpot: {
-    createRound: (setup) => hazardSpot.createHazardSpotRound(games, setup),
-    playTurn(round, random) {
-      const [hazard] = getHiddenHazards(round);
-      if (!hazard) return hazardSpot.showNextScene(round);
-      return hazardSpot.tapScene(round, random ? { x: random() * 360, y: random() * 420 } : hazard);
-    },
-  },
-  describedHazardSpot: {
-    createRound: (setup) => hazardSpot.createHazardSpotRound(games, setup),
-    playTurn(round, random) {
-      const [hazard] = getHiddenHazards(round);
-      if (!hazard) return hazardSpot.showNextScene(round);
-      const options = hazardSpot.getCurrentSearch(round).adviceOptions[hazard.id];
-      return hazardSpot.chooseAdvice(round, random ? pickItem(options, random) : hazard);
-    },
-  },
-  sortThePpe: {
-    createRound: (setup) => ppe.createPpeRound(games, setup),
-    playTurn(round, random) {
-      const entry = round.kits[round.kitIndex].entries[round.sortedEntries.length];
-      if (!entry) return ppe.showNextJob(round);
-      return ppe.sortKitEntry(round, entry, random ? random() < 0.5 : entry.placement.isWorn);
-    },
-  },
-  ruleFillIn: {
-    createRound: (setup) => fillIn.createFillInRound(games.rules, setup),
-    playTurn(round, random) {
-      const tiles = random
-        ? shuffleItems(round.puzzles[round.puzzleIndex].tileOrder, random)
-        : [0, 1];
-      return fillIn.showNextRule(checkTiles(round, tiles.slice(0, 2)));
-    },
-  },
-  quickFire: {
-    createRound: (setup) =>
-      quickFire.createQuickFireRound(
-        quickFire.selectShortQuestions(library, false, setup.random),
-        setup,
-      ),
-    playTurn(round, random) {
-      if (round.mistake) return quickFire.showNextQuestion(round);
-      const { options, correctIndex } = round.questions[round.questionIndex];
-      return quickFire.answerQuestion(
-        round,
-        random ? pickItem([...options.keys()], random) : correctIndex,
-      );
-    },
-  },
-};
-
-function checkTiles(round, tiles) {
-  return fillIn.checkRule(
-    tiles.reduce((next, tile, index) => fillIn.setBlank(next, index, tile), round),
-  );
-}
-
-function playTurns(name, turnCount, setup = createSetup(), random = undefined) {
-  let round = PLAYERS[name].createRound(setup);
-  for (let turn = 0; turn < turnCount && !round.isOver; turn++) {
-    round = PLAYERS[name].playTurn(round, random);
-  }
-  return round;
-}
+/** No scene has a hazard this close to its top edge. */
+const WRONG_TAP_POINTS = [20, 60, 100, 140].map((x) => ({ x, y: 2 }));
 
 function getRandomScores(name) {
   return Array.from({ length: 200 }, (_, index) => {
@@ -120,13 +24,20 @@ function getRandomScores(name) {
   });
 }
 
-describe.each(Object.keys(PLAYERS))('%s', (name) => {
-  test('scores from 480 to 560 for a round with no mistake', () => {
-    const { score } = playTurns(name, Infinity).tally;
-    expect(score).toBeGreaterThanOrEqual(480);
-    expect(score).toBeLessThanOrEqual(560);
-  });
+test.each([
+  ['signMatch', 540],
+  ['trueFalseSprint', 500],
+  // The default seed selects two scenes with 11 hazards in total.
+  ['hazardSpot', 495],
+  ['describedHazardSpot', 495],
+  ['sortThePpe', 540],
+  ['ruleFillIn', 540],
+  ['quickFire', 540],
+])('%s scores %i for a round with no mistake', (name, expectedScore) => {
+  expect(playTurns(name, Infinity).tally.score).toBe(expectedScore);
+});
 
+describe.each(Object.keys(PLAYERS))('%s', (name) => {
   test('averages under 100 over 200 random rounds', () => {
     expect(getRandomScores(name).reduce((sum, score) => sum + score) / 200).toBeLessThan(100);
   });
@@ -177,7 +88,7 @@ describe('Sign Match', () => {
     expect(boards.filter((ids) => ids.includes(firstId) && ids.includes(secondId))).toEqual([]);
   });
 
-  test('deals every sign over 100 rounds', () => {
+  test('uses every sign over 100 rounds', () => {
     expect(new Set(getBoardSignIds(100).flat()).size).toBe(signs.length);
   });
 });
@@ -223,7 +134,7 @@ describe('Hazard Spot', () => {
   });
 
   test('takes 25 points once for a wrong spot tapped twice', () => {
-    const round = [SKY_POINTS[0], SKY_POINTS[0]].reduce(
+    const round = [WRONG_TAP_POINTS[0], WRONG_TAP_POINTS[0]].reduce(
       hazardSpot.tapScene,
       playTurns('hazardSpot', 2),
     );
@@ -231,7 +142,7 @@ describe('Hazard Spot', () => {
   });
 
   test('reveals the hidden hazards after 4 wrong taps', () => {
-    const round = SKY_POINTS.reduce(hazardSpot.tapScene, playTurns('hazardSpot', 0));
+    const round = WRONG_TAP_POINTS.reduce(hazardSpot.tapScene, playTurns('hazardSpot', 0));
     expect(getHiddenHazards(round)).toEqual([]);
   });
 

@@ -157,12 +157,19 @@ test('leaving the app pauses the audio', async () => {
   expect(app.services.speech.currentUtterance).toBeUndefined();
 });
 
-test('an engine error is reported and leaves Listen ready', async () => {
+test('an engine error is reported', async () => {
   const app = await startListening();
 
   await act(async () => app.services.speech.endUtterance('onError'));
 
   expect(screen.getByText('The voice stopped working. Try again.')).toBeOnTheScreen();
+});
+
+test('an engine error leaves Listen enabled', async () => {
+  const app = await startListening();
+
+  await act(async () => app.services.speech.endUtterance('onError'));
+
   expect(screen.getByRole('button', { name: 'Listen' })).toBeEnabled();
 });
 

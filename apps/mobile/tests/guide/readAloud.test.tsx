@@ -109,19 +109,24 @@ describe('practice', () => {
 });
 
 describe('mock', () => {
-  test('shows English and speaks the study language', async () => {
+  test('shows the question in English', async () => {
+    await renderQuestion('mock', { isRomanian: true });
+
+    expect(screen.getByRole('heading', { name: QUESTION.stem })).toBeOnTheScreen();
+  });
+
+  test('speaks the study language', async () => {
     const app = await renderQuestion('mock', { isRomanian: true });
 
     await pressControl('Read question aloud');
 
-    expect(screen.getByRole('heading', { name: QUESTION.stem })).toBeOnTheScreen();
     expect(app.services.speech.currentUtterance).toMatchObject({
       text: ROMANIAN_STEM,
       voiceIdentifier: 'ro-RO-local',
     });
   });
 
-  test('the translation is one tap away', async () => {
+  test('Show translation shows the study language', async () => {
     await renderQuestion('mock', { isRomanian: true });
 
     await pressControl('Show translation');

@@ -5,7 +5,7 @@ import {
   createGuideDevice,
   getYellowTexts,
   layOutChapter,
-  longPress,
+  longPressWord,
   openFirstChapter,
   selectRomanian,
   tapWord,
@@ -95,7 +95,7 @@ describe('highlights', () => {
   test('a long-press marks the sentence', async () => {
     await renderChapter();
 
-    await longPress(0, 5);
+    await longPressWord(0, 5);
 
     expect(getYellowTexts()).toEqual(['Use a platform, e.g. a tower.']);
   });
@@ -103,7 +103,7 @@ describe('highlights', () => {
   test('a long-press and drag marks a range of words', async () => {
     await renderChapter();
 
-    await longPress(1, 3, { endWordIndex: 1 });
+    await longPressWord(1, 3, { endWordIndex: 1 });
 
     expect(getYellowTexts()).toEqual(['come first. Nets']);
   });
@@ -111,7 +111,7 @@ describe('highlights', () => {
   test('a cancelled gesture saves nothing', async () => {
     await renderChapter();
 
-    await longPress(1, 0, { endState: State.CANCELLED });
+    await longPressWord(1, 0, { endState: State.CANCELLED });
 
     expect(getYellowTexts()).toEqual([]);
   });
@@ -127,8 +127,8 @@ describe('highlights', () => {
 
   test('overlapping highlights are listed as one', async () => {
     await renderChapter();
-    await longPress(1, 0);
-    await longPress(1, 2, { endWordIndex: 3 });
+    await longPressWord(1, 0);
+    await longPressWord(1, 2, { endWordIndex: 3 });
 
     await pressControl('Highlights');
 
@@ -137,7 +137,7 @@ describe('highlights', () => {
 
   test('the list opens a highlight at its line in the chapter', async () => {
     await renderChapter();
-    await longPress(1, 4);
+    await longPressWord(1, 4);
     await pressControl('Back');
     await pressControl('Highlights, 1 saved');
 
@@ -149,7 +149,7 @@ describe('highlights', () => {
 
   test('a highlight opens in the language that it was saved in', async () => {
     await renderChapter(selectRomanian);
-    await longPress(0, 0);
+    await longPressWord(0, 0);
     await pressControl('Show English');
     await pressControl('Highlights');
 
@@ -160,7 +160,7 @@ describe('highlights', () => {
 
   test('deleting a highlight from the list clears it from the chapter', async () => {
     await renderChapter();
-    await longPress(0, 0);
+    await longPressWord(0, 0);
     await pressControl('Highlights');
 
     await pressControl('Delete highlight: Falls kill.');

@@ -71,7 +71,7 @@ test('submitting asks first with the unanswered and flagged counts', async () =>
 test.each([
   ['Resume', 'All questions, 50/50 answered'],
   ['Abandon it and start new', 'All questions, 0/50 answered'],
-])('starting another mock and choosing "%s"', async (choice, expectedLabel) => {
+])('starting another mock and choosing "%s" shows "%s"', async (choice, expectedLabel) => {
   await renderApp({ plan: 'lifetime', prepare: leaveMockWith48Correct });
   await openTab('Mocks');
   await pressControl(/^Mock exam 2, /);

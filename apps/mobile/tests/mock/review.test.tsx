@@ -35,7 +35,7 @@ test('a free user cannot review a locked topic in a premium mock', async () => {
   expect(screen.getByText('This answer is locked')).toBeOnTheScreen();
 });
 
-test('review says when the key has changed since the answer', async () => {
+test('review says when correctIndex has changed since the answer', async () => {
   const question = findLockedQuestion(library.mockExams[0]);
   const earlierQuestion = { ...question, correctIndex: (question.correctIndex + 1) % 4 };
   await reviewPastMock((app) => recordMockStartingWith(app, earlierQuestion));

@@ -4,15 +4,15 @@ import { createSeededRandom } from '@/domain/random';
 import { library } from '../support/device';
 import { addAnswers, BANK, NOW, sampleTopics } from './statsFactory';
 
-function assemblePaper(stats, seed = 'mock') {
+function assembleQuestions(stats, seed = 'mock') {
   const { questionIds } = assembleFreshMock(BANK, stats, createSeededRandom(seed));
   return questionIds.map(library.getQuestion);
 }
 
 test('has 44 distinct core and 6 behavioural questions for any history', () => {
   const property = fc.property(fc.subarray(BANK), fc.string(), (seenQuestions, seed) => {
-    const paper = [...new Set(assemblePaper(addAnswers({}, seenQuestions, NOW), seed))];
-    expect(paper.map(({ kind }) => kind)).toEqual([
+    const questions = [...new Set(assembleQuestions(addAnswers({}, seenQuestions, NOW), seed))];
+    expect(questions.map(({ kind }) => kind)).toEqual([
       ...Array(44).fill('core'),
       ...Array(6).fill('behavioural'),
     ]);
@@ -22,24 +22,24 @@ test('has 44 distinct core and 6 behavioural questions for any history', () => {
 });
 
 test('has two whole case studies', () => {
-  const caseStudyIds = assemblePaper({}).flatMap(({ caseStudyId }) => caseStudyId ?? []);
+  const caseStudyIds = assembleQuestions({}).flatMap(({ caseStudyId }) => caseStudyId ?? []);
 
   expect(new Set(caseStudyIds).size).toBe(2);
 });
 
 test('covers all 21 topics for a new user', () => {
-  expect(new Set(assemblePaper({}).map(({ topicId }) => topicId)).size).toBe(21);
+  expect(new Set(assembleQuestions({}).map(({ topicId }) => topicId)).size).toBe(21);
 });
 
 test('takes only unseen questions while each topic has enough', () => {
   const stats = addAnswers({}, sampleTopics(45), NOW);
 
-  expect(assemblePaper(stats).filter(({ id }) => stats[id])).toEqual([]);
+  expect(assembleQuestions(stats).filter(({ id }) => stats[id])).toEqual([]);
 });
 
 test('takes 4 questions from the only unseen topic', () => {
   const seenQuestions = BANK.filter(({ topicId }) => topicId !== 7);
-  const paper = assemblePaper(addAnswers({}, seenQuestions, NOW));
+  const questions = assembleQuestions(addAnswers({}, seenQuestions, NOW));
 
-  expect(paper.filter(({ topicId }) => topicId === 7)).toHaveLength(4);
+  expect(questions.filter(({ topicId }) => topicId === 7)).toHaveLength(4);
 });

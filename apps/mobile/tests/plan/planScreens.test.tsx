@@ -111,7 +111,7 @@ describe('readiness', () => {
 });
 
 describe('fresh mock', () => {
-  test('a premium user starts a paper of 50 questions', async () => {
+  test('a premium user starts a mock of 50 questions', async () => {
     const app = await renderApp({ plan: 'lifetime' });
     await openTab('Mocks');
 

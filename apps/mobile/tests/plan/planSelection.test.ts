@@ -1,18 +1,9 @@
 import { selectPlanQuestions } from '@/domain/planSelection';
 import { createSeededRandom } from '@/domain/random';
 import { library } from '../support/device';
-import { addAnswers, BANK, getDaysAgo, NOW, sampleTopics } from './statsFactory';
+import { addAnswers, addHistory, BANK, getDaysAgo, NOW, sampleTopics } from './statsFactory';
 
 const FREE_QUESTIONS = library.getUnlockedQuestions(false);
-
-/** Returns `stats` with `answers` to `question` added. Each answer is [days ago, isCorrect]. */
-function addHistory(stats, question, ...answers) {
-  return answers.reduce(
-    (result, [dayCount, isCorrect]) =>
-      addAnswers(result, [question], getDaysAgo(dayCount), () => isCorrect),
-    stats,
-  );
-}
 
 function selectPlan(stats, overrides = {}) {
   const request = { questions: BANK, unlockedQuestions: BANK, stats, questionCount: 30, now: NOW };
@@ -55,7 +46,7 @@ describe('of two due reviews', () => {
   const [first, second] = BANK.filter((item) => item.topicId === 1 && item.difficulty === 2);
 
   function selectReview(firstAnswers, secondAnswers) {
-    const stats = addHistory(addHistory({}, first, ...firstAnswers), second, ...secondAnswers);
+    const stats = addHistory(addHistory({}, first, firstAnswers), second, secondAnswers);
     return selectPlan(stats, { unlockedQuestions: [first, second], questionCount: 1 })[0];
   }
 

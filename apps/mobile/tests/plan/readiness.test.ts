@@ -44,10 +44,12 @@ test('full marks in the three free topics are unproven', () => {
 
 test('the range is wider when the same answers come from fewer topics', () => {
   const isCorrect = (index) => index % 4 > 0;
-  const narrow = getEstimate(addAnswers({}, sampleTopics(49, FREE_TOPICS), NOW, isCorrect));
-  const broad = getEstimate(addAnswers({}, sampleTopics(7), NOW, isCorrect));
+  const fewTopics = getEstimate(addAnswers({}, sampleTopics(49, FREE_TOPICS), NOW, isCorrect));
+  const allTopics = getEstimate(addAnswers({}, sampleTopics(7), NOW, isCorrect));
 
-  expect(narrow.highScore - narrow.lowScore).toBeGreaterThan(broad.highScore - broad.lowScore);
+  expect(fewTopics.highScore - fewTopics.lowScore).toBeGreaterThan(
+    allTopics.highScore - allTopics.lowScore,
+  );
 });
 
 test('correct answers to earlier mistakes raise the score a day later', () => {

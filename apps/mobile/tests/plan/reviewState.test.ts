@@ -1,14 +1,9 @@
 import { getRetention, isReviewDue } from '@/domain/reviewState';
-import { addAnswers, BANK, getDaysAgo, NOW } from './statsFactory';
+import { addHistory, BANK, NOW } from './statsFactory';
 
 /** Each answer is [days ago, isCorrect]. */
 function createReview(...answers) {
-  const stats = answers.reduce(
-    (result, [dayCount, isCorrect]) =>
-      addAnswers(result, [BANK[0]], getDaysAgo(dayCount), () => isCorrect),
-    {},
-  );
-  return stats[BANK[0].id].review;
+  return addHistory({}, BANK[0], answers)[BANK[0].id].review;
 }
 
 test('a wrong answer is due the next day', () => {

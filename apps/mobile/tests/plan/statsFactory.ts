@@ -17,6 +17,15 @@ export function addAnswers(stats, questions, answeredAt, isCorrect = () => true)
   );
 }
 
+/** Returns `stats` with `answers` to `question` added. Each answer is [days ago, isCorrect]. */
+export function addHistory(stats, question, answers) {
+  return answers.reduce(
+    (result, [dayCount, isCorrect]) =>
+      addAnswers(result, [question], getDaysAgo(dayCount), () => isCorrect),
+    stats,
+  );
+}
+
 /** Returns the first `count` questions of each topic. */
 export function sampleTopics(count, topics = library.topics) {
   return topics.flatMap(({ id }) => library.getTopicQuestions(id).slice(0, count));

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openMenuItem, openTab, pressControl, renderApp, restartApp } from '../support/renderApp';
-import { chooseAnswer, startPractice } from '../support/screenActions';
+import { chooseAnswer, completePracticeSet, startPractice } from '../support/screenActions';
 import { completePractice, getTopicQuestionIds } from '../support/storeActions';
 
 function answerSevenOfTen({ stores }) {
@@ -10,14 +10,6 @@ function answerSevenOfTen({ stores }) {
 async function openSetup() {
   await openTab('Practice');
   await pressControl(/^Working at Height, /);
-}
-
-async function playPractice(app, correctCount) {
-  await startPractice();
-  for (let index = 0; index < 10; index++) {
-    await chooseAnswer(app, 'practice', index < correctCount);
-    await pressControl(index < 9 ? 'Next' : 'See result');
-  }
 }
 
 test('the All choice starts every question of the topic', async () => {
@@ -56,14 +48,18 @@ test('a wrong answer marks the right option in words', async () => {
   expect(screen.getByRole('radio', { name })).toBeOnTheScreen();
 });
 
-test('the result shows the score and XP', async () => {
-  await playPractice(await renderApp(), 8);
+test('the result shows the score', async () => {
+  await completePracticeSet(await renderApp(), 8);
   expect(screen.getByRole('img', { name: '8 out of 10' })).toBeOnTheScreen();
+});
+
+test('the result shows the XP earned', async () => {
+  await completePracticeSet(await renderApp(), 8);
   expect(screen.getByLabelText('XP earned: +80')).toBeOnTheScreen();
 });
 
 test('the result starts a set of the mistakes', async () => {
-  await playPractice(await renderApp(), 8);
+  await completePracticeSet(await renderApp(), 8);
   await pressControl(/^Try your mistakes again/);
   expect(screen.getByText('1 of 2')).toBeOnTheScreen();
 });
@@ -78,7 +74,7 @@ test('an interrupted practice resumes at its question after a restart', async ()
   expect(screen.getByText('2 of 10')).toBeOnTheScreen();
 });
 
-test('a practice set goes on after premium is lost', async () => {
+test('a practice set continues after premium is lost', async () => {
   const app = await renderApp({ plan: 'monthly' });
   await startPractice('PPE');
   await act(() => app.setEntitlement('expired'));

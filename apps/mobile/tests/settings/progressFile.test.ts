@@ -1,15 +1,11 @@
 import { exportProgress, previewImport } from '@/stores/progressTransfer';
 import { launchStores } from '../support/device';
+import { importProgress, previewImportText } from '../support/progressFiles';
 import {
   answerPracticeQuestion,
   completeFreeMock,
   getTopicQuestionIds,
 } from '../support/storeActions';
-
-function createFile(text) {
-  const bytes = new TextEncoder().encode(text);
-  return { sizeBytes: bytes.length, readBytes: async () => bytes };
-}
 
 async function exportSample() {
   const app = await launchStores();
@@ -23,14 +19,14 @@ async function exportSample() {
   return exportProgress(app.stores, Date.now());
 }
 
-async function importText(text) {
+async function launchWithImport(text) {
   const { stores } = await launchStores();
-  await stores.replaceProgress((await previewImport(createFile(text))).entries);
+  await importProgress(stores, text);
   return stores;
 }
 
 test('an import restores mocks and the answers of an interrupted practice', async () => {
-  const stores = await importText(await exportSample());
+  const stores = await launchWithImport(await exportSample());
   expect(stores.progress.getState()).toMatchObject({
     totalXp: 110,
     bestMockScores: { 'mock-01': 46 },
@@ -38,7 +34,7 @@ test('an import restores mocks and the answers of an interrupted practice', asyn
 });
 
 test('an import restores flags', async () => {
-  const stores = await importText(await exportSample());
+  const stores = await launchWithImport(await exportSample());
   expect(stores.flags.getState().questionIds).toEqual(['q-01-001']);
 });
 
@@ -55,17 +51,17 @@ test('a file with an added entitlement is refused', async () => {
     expiresAt: null,
     lastCheckedAt: 0,
   };
-  expect(await previewImport(createFile(JSON.stringify(file)))).toBe('damaged');
+  expect(await previewImportText(JSON.stringify(file))).toBe('damaged');
 });
 
 test('a file saved again with a BOM and CRLF imports', async () => {
   const indentedText = JSON.stringify(JSON.parse(await exportSample()), null, 2);
-  const stores = await importText(`\uFEFF${indentedText.replaceAll('\n', '\r\n')}`);
+  const stores = await launchWithImport(`\uFEFF${indentedText.replaceAll('\n', '\r\n')}`);
   expect(stores.progress.getState().totalXp).toBe(110);
 });
 
 test.each([
-  ['cut short', (text) => text.slice(0, -200), 'damaged'],
+  ['that is truncated', (text) => text.slice(0, -200), 'damaged'],
   ['with a bad record', (text) => text.replace('"score":46', '"score":"x"'), 'damaged'],
   [
     'from a newer version',
@@ -80,7 +76,7 @@ test.each([
   ],
   ['that is empty', () => '', 'wrongType'],
 ])('a file %s is refused', async (_title, alterText, expectedFailure) => {
-  expect(await previewImport(createFile(alterText(await exportSample())))).toBe(expectedFailure);
+  expect(await previewImportText(alterText(await exportSample()))).toBe(expectedFailure);
 });
 
 test('a file over 25 MB is refused without being read', async () => {

@@ -29,11 +29,17 @@ test('switching the reminder on schedules it from this evening', async () => {
   ]);
 });
 
-test('a refused permission leaves the reminder off and says why', async () => {
+test('a refused permission schedules no reminder', async () => {
   const { services } = await renderApp();
   services.reminders.isAllowed = false;
   await switchReminder(true);
   expect(services.reminders.pendingDates).toEqual([]);
+});
+
+test('a refused permission shows a notice', async () => {
+  const { services } = await renderApp();
+  services.reminders.isAllowed = false;
+  await switchReminder(true);
   expect(screen.getByText('Notifications are off for this app.')).toBeOnTheScreen();
 });
 
@@ -55,7 +61,7 @@ test('answering a question cancels the reminder for today', async () => {
   expect(app.services.reminders.pendingDates[0]).toEqual(new Date(2027, 0, 11, 19));
 });
 
-test('the notice goes once the permission is granted in the phone settings', async () => {
+test('the notice is removed once the permission is granted in the phone settings', async () => {
   const app = await renderApp();
   app.services.reminders.isAllowed = false;
   await switchReminder(true);

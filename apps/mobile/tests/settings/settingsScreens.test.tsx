@@ -3,11 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { StatusBar } from 'expo-status-bar';
 import { Platform } from 'react-native';
 import { openMenuItem, pressControl, renderApp, restartApp } from '../support/renderApp';
-import { completePractice, getTopicQuestionIds } from '../support/storeActions';
-
-function earnThirtyXp({ stores }) {
-  completePractice(stores, getTopicQuestionIds(1, 3), 3);
-}
+import { earnThirtyXp } from '../support/storeActions';
 
 async function pickDate(date) {
   await act(async () => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, date));
@@ -34,7 +30,7 @@ test('a picked test date starts the countdown on Home', async () => {
 test.each([
   ['2027-01-10', 'Your test is today'],
   ['2027-01-09', 'Set a new test date'],
-])('Home words the test date %s', async (testDate, expectedLabel) => {
+])('with testDate %s, Home shows "%s"', async (testDate, expectedLabel) => {
   await renderApp({ prepare: ({ stores }) => stores.settings.getState().update({ testDate }) });
   expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
 });
@@ -42,7 +38,7 @@ test.each([
 test.each([
   ['Reset everything', 'Total XP: 0'],
   ['Keep my progress', 'Total XP: 30'],
-])('Reset progress, then "%s"', async (choice, expectedLabel) => {
+])('Reset progress, then "%s", leaves "%s"', async (choice, expectedLabel) => {
   await renderApp({ prepare: earnThirtyXp });
   await openMenuItem('Settings');
   await pressControl(/^Reset progress/);
@@ -92,10 +88,12 @@ test('importing another kind of file names the cause', async () => {
   expect(screen.getByRole('alert', { name: /isn’t a progress file/ })).toBeOnTheScreen();
 });
 
-test('About says who made the content and that the app is independent', async () => {
+test.each([
+  ['how the content was made', /model-written and model-reviewed/],
+  ['that the app is independent', /independent of CITB, CSCS/],
+])('About says %s', async (_description, expectedText) => {
   await renderApp();
   await openMenuItem('Settings');
   await pressControl(/^About/);
-  expect(screen.getByText(/model-written and model-reviewed/)).toBeOnTheScreen();
-  expect(screen.getByText(/independent of CITB, CSCS/)).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { TYPICAL_HISTORY } from '@/dev/sampleHistory';
+import { startGame } from '../support/gameActions';
 import { openMenuItem, openTab, pressControl, renderApp } from '../support/renderApp';
 import { startMock, startPractice } from '../support/screenActions';
 
@@ -29,10 +30,7 @@ async function pressInOrder(...names) {
 const SCREENS = [
   ...['Home', 'Practice', 'Mocks', 'Guide', 'Insights'].map((tab) => [tab, () => openTab(tab)]),
   ...MENU_TITLES.map((title) => [title, () => openMenuItem(title)]),
-  ...GAME_TITLES.map((title) => [
-    title,
-    () => pressInOrder(/^Games, /, new RegExp(`^${title}, `), 'Start'),
-  ]),
+  ...GAME_TITLES.map((title) => [title, () => startGame(title)]),
   ['Menu', () => pressControl('Menu')],
   ['Search', () => pressControl('Search')],
   ['Paywall', () => pressControl(/^Ad: /)],

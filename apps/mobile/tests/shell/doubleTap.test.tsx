@@ -1,12 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, pressControl, pressWithoutDelay, renderApp } from '../support/renderApp';
+import {
+  advanceTime,
+  PRESS_EVENT,
+  pressControl,
+  pressWithoutDelay,
+  renderApp,
+} from '../support/renderApp';
 import { chooseAnswer, getShownQuestion, startMock, startPractice } from '../support/screenActions';
 import { answerMockQuestions, startFreeMock } from '../support/storeActions';
 
 async function doubleTap(name, role = 'button') {
   const element = screen.getByRole(role, { name });
   for (let tapCount = 0; tapCount < 2; tapCount++) {
-    fireEvent.press(element, { nativeEvent: { pageX: 0, pageY: 0 } });
+    fireEvent.press(element, PRESS_EVENT);
   }
   await advanceTime();
 }

@@ -5,17 +5,13 @@ import { createDeviceServices } from '@/services/createDeviceServices';
 import { createDevice } from '../support/device';
 import { advanceTime, mountApp, pressControl, renderApp, restartApp } from '../support/renderApp';
 import { chooseAnswer, startMock, startPractice } from '../support/screenActions';
-import { completePractice, getTopicQuestionIds, startFreeMock } from '../support/storeActions';
+import { earnThirtyXp, startFreeMock } from '../support/storeActions';
 
 jest.mock('expo-notifications', () => ({ cancelAllScheduledNotificationsAsync: async () => {} }));
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: false }),
   addNetworkStateListener: () => ({ remove() {} }),
 }));
-
-function earnThirtyXp({ stores }) {
-  completePractice(stores, getTopicQuestionIds(1, 3), 3);
-}
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -28,18 +24,27 @@ test('the app runs on the production services and stores to AsyncStorage', async
   expect(await AsyncStorage.getItem('settings')).toContain('"hasCompletedOnboarding":true');
 });
 
-test('a kill mid-mock keeps the answers and the deadline', async () => {
+test('a kill during a mock keeps the answers', async () => {
   const app = await renderApp();
   await startMock();
   await chooseAnswer(app, 'mock', true);
   await pressControl('Next');
   await chooseAnswer(app, 'mock', false);
 
-  await restartApp(app, 10 * MINUTE_MS);
+  await restartApp(app);
   await pressControl(/^Resume mock exam/);
 
   expect(screen.getByRole('button', { name: 'All questions, 2/50 answered' })).toBeOnTheScreen();
-  expect(screen.getByRole('timer', { name: '34:59 left' })).toBeOnTheScreen();
+});
+
+test('a kill during a mock keeps the deadline', async () => {
+  const app = await renderApp();
+  await startMock();
+
+  await restartApp(app, 10 * MINUTE_MS);
+  await pressControl(/^Resume mock exam/);
+
+  expect(screen.getByRole('timer', { name: '35:00 left' })).toBeOnTheScreen();
 });
 
 test('a mock that expired while the app was closed shows its result at launch', async () => {

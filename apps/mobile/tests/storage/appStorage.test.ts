@@ -2,7 +2,7 @@ import { createStores } from '@/stores/createStores';
 import { createDevice, launchStores } from '../support/device';
 import { completePractice, getTopicQuestionIds } from '../support/storeActions';
 
-async function createUsedDevice() {
+async function createDeviceWithProgress() {
   const device = createDevice();
   const { stores } = await launchStores(device);
   completePractice(stores, getTopicQuestionIds(1, 3), 2);
@@ -13,7 +13,7 @@ async function createUsedDevice() {
 }
 
 test('actions before the stores have loaded write nothing', async () => {
-  const device = await createUsedDevice();
+  const device = await createDeviceWithProgress();
   const storedValues = new Map(device.storageBackend.values);
   const stores = createStores(device.services);
 
@@ -26,7 +26,7 @@ test('actions before the stores have loaded write nothing', async () => {
 });
 
 test('launch reads no record that the summary covers', async () => {
-  const device = await createUsedDevice();
+  const device = await createDeviceWithProgress();
   const getItem = jest.spyOn(device.storageBackend, 'getItem');
 
   await launchStores(device);
@@ -36,7 +36,7 @@ test('launch reads no record that the summary covers', async () => {
 });
 
 test('an unreadable summary is rebuilt from the records', async () => {
-  const device = await createUsedDevice();
+  const device = await createDeviceWithProgress();
   device.storageBackend.values.set('progress1/summary', '{"formatVersion":1,"da');
 
   const { stores } = await launchStores(device);
@@ -45,7 +45,7 @@ test('an unreadable summary is rebuilt from the records', async () => {
 });
 
 test('an unreadable value survives a later write to its key', async () => {
-  const device = await createUsedDevice();
+  const device = await createDeviceWithProgress();
   device.storageBackend.values.set('progress1/flags', 'garbled');
   const { stores } = await launchStores(device);
 
@@ -56,7 +56,7 @@ test('an unreadable value survives a later write to its key', async () => {
 });
 
 test('a value with a newer format version is reported as unreadable', async () => {
-  const device = await createUsedDevice();
+  const device = await createDeviceWithProgress();
   device.storageBackend.values.set('progress1/flags', '{"formatVersion":2,"data":[]}');
 
   const { stores } = await launchStores(device);

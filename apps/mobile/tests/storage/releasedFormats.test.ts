@@ -1,7 +1,7 @@
 import { MemoryKeyValueStore } from '@/dev/fakes/MemoryKeyValueStore';
 import { getRemainingSeconds } from '@/domain/mockExam';
-import { previewImport } from '@/stores/progressTransfer';
 import { createDevice, launchStores } from '../support/device';
+import { previewImportText } from '../support/progressFiles';
 import progressFile from './fixtures/progress-file-1.json';
 import storedValues from './fixtures/stored-data-1.json';
 
@@ -60,9 +60,14 @@ describe('data stored in format 1', () => {
     });
   });
 
-  test('keeps the mock in progress and its timer', async () => {
-    const { attempt, timer } = (await openFixture()).mock.getState().session;
-    expect([attempt.score, getRemainingSeconds(timer)]).toEqual([2, 2700]);
+  test('keeps the mock in progress', async () => {
+    const { attempt } = (await openFixture()).mock.getState().session;
+    expect(attempt.score).toBe(2);
+  });
+
+  test('keeps the mock timer', async () => {
+    const { timer } = (await openFixture()).mock.getState().session;
+    expect(getRemainingSeconds(timer)).toBe(2700);
   });
 
   test('keeps the flags', async () => {
@@ -85,10 +90,6 @@ describe('data stored in format 1', () => {
 });
 
 test('a progress file in format 1 imports', async () => {
-  const bytes = new TextEncoder().encode(JSON.stringify(progressFile));
-  const { summary } = await previewImport({
-    sizeBytes: bytes.length,
-    readBytes: async () => bytes,
-  });
+  const { summary } = await previewImportText(JSON.stringify(progressFile));
   expect(summary.totalXp).toBe(165);
 });

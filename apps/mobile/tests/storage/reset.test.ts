@@ -1,8 +1,9 @@
-import { exportProgress, previewImport } from '@/stores/progressTransfer';
+import { exportProgress } from '@/stores/progressTransfer';
 import { createDevice, launchStores } from '../support/device';
 import { exerciseEveryFeature, readProgress } from '../support/everyFeature';
+import { importProgress } from '../support/progressFiles';
 
-async function launchUsedApp() {
+async function launchWithEveryFeature() {
   const device = createDevice();
   const app = await launchStores(device);
   await exerciseEveryFeature(app);
@@ -10,7 +11,7 @@ async function launchUsedApp() {
 }
 
 test('reset leaves the progress of a fresh install', async () => {
-  const { stores } = await launchUsedApp();
+  const { stores } = await launchWithEveryFeature();
 
   await stores.replaceProgress([]);
 
@@ -18,7 +19,7 @@ test('reset leaves the progress of a fresh install', async () => {
 });
 
 test('reset deletes every progress key and changes no other value', async () => {
-  const { device, stores } = await launchUsedApp();
+  const { device, stores } = await launchWithEveryFeature();
   const deviceValues = [...device.storageBackend.values].filter(
     ([key]) => !key.startsWith('progress'),
   );
@@ -30,14 +31,22 @@ test('reset deletes every progress key and changes no other value', async () => 
   );
 });
 
-test('reset keeps the entitlement, settings and test date', async () => {
-  const { device, stores } = await launchUsedApp();
+test('reset keeps the entitlement', async () => {
+  const { device, stores } = await launchWithEveryFeature();
 
   await stores.replaceProgress([]);
 
-  const relaunchedStores = (await launchStores(device)).stores;
-  expect(relaunchedStores.entitlement.getState().entitlement.plan).toBe('lifetime');
-  expect(relaunchedStores.settings.getState().settings).toMatchObject({
+  const { entitlement } = (await launchStores(device)).stores;
+  expect(entitlement.getState().entitlement.plan).toBe('lifetime');
+});
+
+test('reset keeps the settings, including the test date', async () => {
+  const { device, stores } = await launchWithEveryFeature();
+
+  await stores.replaceProgress([]);
+
+  const { settings } = (await launchStores(device)).stores;
+  expect(settings.getState().settings).toMatchObject({
     theme: 'dark',
     testDate: '2027-02-01',
     languageCode: 'ro',
@@ -45,12 +54,11 @@ test('reset keeps the entitlement, settings and test date', async () => {
 });
 
 test('an import restores everything but the attempts in progress', async () => {
-  const { stores } = await launchUsedApp();
-  const bytes = new TextEncoder().encode(await exportProgress(stores, Date.now()));
-  const preview = await previewImport({ sizeBytes: bytes.length, readBytes: async () => bytes });
+  const { stores } = await launchWithEveryFeature();
+  const text = await exportProgress(stores, Date.now());
   const newStores = (await launchStores()).stores;
 
-  await newStores.replaceProgress(preview.entries);
+  await importProgress(newStores, text);
 
   const expectedProgress = readProgress(stores);
   expect(readProgress(newStores)).toEqual({

@@ -90,13 +90,21 @@ test('a cancelled swipe leaves the card unmarked', async () => {
   expect(getFirstCardBox(app)).toBeUndefined();
 });
 
-test('undo shows the last card again and removes its mark', async () => {
-  const app = await openDeck('Working at Height');
+test('undo shows the last card again', async () => {
+  await openDeck('Working at Height');
   await pressControl('Know');
 
   await pressControl('Undo last card');
 
   expect(screen.getByRole('heading', { name: FIRST_QUESTION.stem })).toBeOnTheScreen();
+});
+
+test('undo removes the mark of the last card', async () => {
+  const app = await openDeck('Working at Height');
+  await pressControl('Know');
+
+  await pressControl('Undo last card');
+
   expect(getFirstCardBox(app)).toBeUndefined();
 });
 

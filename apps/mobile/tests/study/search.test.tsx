@@ -60,6 +60,7 @@ test('filters the results by kind', async () => {
 
   await pressControl('Signs', 'radio');
 
+  expect(screen.getAllByText(/^Sign · /)).not.toHaveLength(0);
   expect(screen.queryByText(/^Question · /)).toBeNull();
 });
 
@@ -100,7 +101,7 @@ test.each([
   expect(screen.getByText(/obok głębokiej otwartej studzienki/)).toBeOnTheScreen();
 });
 
-test('says so when nothing matches', async () => {
+test('shows an empty state when nothing matches', async () => {
   await searchFor('zzzzqqqq');
   expect(screen.getByRole('heading', { name: 'Nothing found' })).toBeOnTheScreen();
 });

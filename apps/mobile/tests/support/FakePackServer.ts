@@ -56,8 +56,9 @@ export class FakePackServer {
       read: async () => {
         if (position === body.length) return { done: true };
         if (position >= limit) return new Promise(() => {});
-        if (this.chunkDelayMs)
+        if (this.chunkDelayMs) {
           await new Promise((resolve) => setTimeout(resolve, this.chunkDelayMs));
+        }
         const end = Math.min(limit, position + Math.ceil(body.length / CHUNK_COUNT));
         const value = body.subarray(position, end);
         position = end;

@@ -93,7 +93,7 @@ function getWordPoint(wordIndex) {
 }
 
 /** Long-presses a word, drags to `endWordIndex` and ends the gesture in `endState`. */
-export async function longPress(
+export async function longPressWord(
   paragraphIndex,
   wordIndex,
   { endWordIndex = wordIndex, endState = State.END } = {},

@@ -5,7 +5,7 @@ import { useStores } from '@/contexts/AppContext';
 import { createDevControls } from '@/dev/devControls';
 import { createDevice, launchStores } from './device';
 
-const PRESS_EVENT = { nativeEvent: { pageX: 0, pageY: 0 } };
+export const PRESS_EVENT = { nativeEvent: { pageX: 0, pageY: 0 } };
 const PRESS_INTERVAL_MS = 350;
 
 function StoresProbe({ onStores }) {
@@ -24,7 +24,11 @@ export async function mountApp(device = createDevice()) {
   let stores;
   render(
     <App services={device.services}>
-      <StoresProbe onStores={(value) => void (stores = value)} />
+      <StoresProbe
+        onStores={(value) => {
+          stores = value;
+        }}
+      />
     </App>,
   );
   await advanceTime();

@@ -19,6 +19,15 @@ export async function startPractice(topicName = 'Working at Height') {
   await pressControl(/^Start \d+ question/);
 }
 
+/** Answers a set of 10 questions, the first `correctCount` correctly, and opens its result. */
+export async function completePracticeSet(app, correctCount) {
+  await startPractice();
+  for (let index = 0; index < 10; index++) {
+    await chooseAnswer(app, 'practice', index < correctCount);
+    await pressControl(index < 9 ? 'Next' : 'See result');
+  }
+}
+
 export async function startMock() {
   await openTab('Mocks');
   await pressControl(/^Mock exam 1, /);

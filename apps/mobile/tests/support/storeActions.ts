@@ -46,3 +46,12 @@ export function completeFreeMock(stores, correctCount) {
   stores.mock.getState().submit();
   stores.mock.getState().markResultSeen();
 }
+
+export function getLatestAttempt(stores) {
+  return stores.history.getState().latestAttempt.attempt;
+}
+
+/** A `prepare` step for `renderApp`. */
+export function earnThirtyXp({ stores }) {
+  completePractice(stores, getTopicQuestionIds(1, 3), 3);
+}
