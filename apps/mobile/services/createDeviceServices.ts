@@ -1,5 +1,4 @@
 import { bundledContent } from '@hardhat-ready/content/bundle';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { PixelRatio, Text } from 'react-native';
 import { createDeviceAccountServices } from './account/accountServices';
 import { premiumAdProvider } from './ads';
@@ -7,6 +6,7 @@ import { systemClock } from './clock';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { DeviceWebPage } from './DeviceWebPage';
 import { deviceFileTransfer } from './fileTransfer';
+import { deviceKeyValueStore } from './keyValueStore';
 import { deviceLifecycle } from './lifecycle';
 import { deviceNetworkMonitor } from './network';
 import { createDevicePackServices } from './packs/packServices';
@@ -18,7 +18,7 @@ import { deviceSpeechService } from './speech';
 export function createDeviceServices(apiBaseUrl: string): Services {
   return {
     content: bundledContent,
-    keyValueStore: AsyncStorage,
+    keyValueStore: deviceKeyValueStore,
     clock: systemClock,
     random: systemRandomSource,
     lifecycle: deviceLifecycle,

@@ -1,0 +1,15 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+import { deviceKeyValueStore } from '@/services/keyValueStore';
+
+test('a short value is padded past 1,024 characters on iOS only', async () => {
+  await deviceKeyValueStore.setItem('flags', '[1]');
+
+  expect(await AsyncStorage.getItem('flags')).toHaveLength({ ios: 1025, android: 3 }[Platform.OS]);
+});
+
+test('a short value parses to what was stored', async () => {
+  await deviceKeyValueStore.setItem('flags', '[1]');
+
+  expect(JSON.parse(await deviceKeyValueStore.getItem('flags'))).toEqual([1]);
+});
