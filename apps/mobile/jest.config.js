@@ -19,16 +19,23 @@ const sharedConfig = {
 const SCREEN_TESTS = '<rootDir>/tests/**/*.test.tsx';
 const LOGIC_TESTS = '<rootDir>/tests/**/*.test.ts';
 
+function createProject(platform, testMatch) {
+  // The preset's own caller lacks `supportsReactCompiler`, which Metro sets for the release.
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  return {
+    ...sharedConfig,
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    transform: { '\\.[jt]sx?$': ['babel-jest', { caller }] },
+    testMatch,
+  };
+}
+
 // Screen tests run under both presets. Logic tests do not depend on the platform and run once.
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    { ...sharedConfig, preset: 'jest-expo/ios', displayName: 'ios', testMatch: [SCREEN_TESTS] },
-    {
-      ...sharedConfig,
-      preset: 'jest-expo/android',
-      displayName: 'android',
-      testMatch: [SCREEN_TESTS, LOGIC_TESTS],
-    },
+    createProject('ios', [SCREEN_TESTS]),
+    createProject('android', [SCREEN_TESTS, LOGIC_TESTS]),
   ],
 };

@@ -1,13 +1,14 @@
 import type { ExpoConfig } from 'expo/config';
 import productionConfig from '../app.json';
 
-const { name, slug, scheme, version } = productionConfig.expo;
+const { name, slug, scheme, version, experiments } = productionConfig.expo;
 
 export default {
   name,
   slug,
   scheme,
   version,
+  experiments,
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

@@ -1,10 +1,9 @@
 import type { ComponentType, ReactElement } from 'react';
-import { View } from 'react-native';
 import type { ColorName } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
 /** A Heroicon, imported by its own path, or a component with the same props. */
-export type IconComponent = ComponentType<{ size: number; color: string }>;
+export type IconComponent = ComponentType<{ size: number; color: string; 'aria-hidden': boolean }>;
 
 interface IconProps {
   icon: IconComponent;
@@ -15,9 +14,5 @@ interface IconProps {
 /** Decorative: the enclosing control or the adjacent text carries the label. */
 export function Icon({ icon: Glyph, size = 24, color = 'primary' }: IconProps): ReactElement {
   const { colors } = useTheme();
-  return (
-    <View aria-hidden>
-      <Glyph size={size} color={colors[color]} />
-    </View>
-  );
+  return <Glyph aria-hidden size={size} color={colors[color]} />;
 }

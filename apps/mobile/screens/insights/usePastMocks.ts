@@ -31,14 +31,14 @@ export function usePastMocks(): PastMocks {
     const oldestResult = results.at(-1);
     if (!oldestResult) return;
     setPaging({ ...paging, status: 'loading' });
-    try {
-      const page = await history.getState().readMockResultsBefore(oldestResult.sequenceNumber);
-      // An unreadable record is skipped, so the last page can end short of mockCount.
-      const status = page.length < RECENT_MOCK_LIMIT ? 'complete' : 'idle';
-      setPaging({ recentResults, olderResults: [...paging.olderResults, ...page], status });
-    } catch {
-      setPaging({ ...paging, status: 'failed' });
-    }
+    const page = await history
+      .getState()
+      .readMockResultsBefore(oldestResult.sequenceNumber)
+      .catch(() => null);
+    if (!page) return setPaging({ ...paging, status: 'failed' });
+    // An unreadable record is skipped, so the last page can end short of mockCount.
+    const status = page.length < RECENT_MOCK_LIMIT ? 'complete' : 'idle';
+    setPaging({ recentResults, olderResults: [...paging.olderResults, ...page], status });
   }
 
   const status = results.length >= mockCount ? 'complete' : paging.status;

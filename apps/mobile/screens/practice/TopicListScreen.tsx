@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import CheckBadgeIcon from 'react-native-heroicons/outline/CheckBadgeIcon';
 import { ResumePracticeRow } from '@/components/ResumePracticeRow';
@@ -15,8 +16,10 @@ import {
 import { useFocusedStoreState } from '@/hooks/useFocusedStoreState';
 import { useLibrary } from '@/hooks/useLibrary';
 import { useProgress } from '@/hooks/useProgress';
-import { useNavigation } from '@react-navigation/native';
 import { TopicRow } from './TopicRow';
+
+/** Enough to fill a screen. */
+const INITIAL_TOPIC_COUNT = 7;
 
 type TopicFilter = 'all' | 'weak';
 
@@ -57,6 +60,7 @@ export function TopicListScreen(): ReactElement {
     <ListScreen
       header={<TabHeader title="Practice" />}
       data={filter === 'weak' ? weakRows : rows}
+      initialNumToRender={INITIAL_TOPIC_COUNT}
       keyExtractor={({ topic }) => topic.slug}
       renderItem={({ item }) => <TopicRow {...item} />}
       ListHeaderComponent={listHeader}

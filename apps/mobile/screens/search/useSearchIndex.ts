@@ -24,7 +24,17 @@ function getSearchIndex(sources: SearchSources): SearchIndex {
   return index;
 }
 
-/** Returns null while the index is being built, one slice for each timer callback. */
+/** Adds one slice for each timer callback. The returned function cancels the build. */
+function buildInSlices(index: SearchIndex, onComplete: () => void): () => void {
+  let timeoutId = setTimeout(function addSlice() {
+    index.addNextSlice();
+    if (index.isComplete) onComplete();
+    else timeoutId = setTimeout(addSlice);
+  });
+  return () => clearTimeout(timeoutId);
+}
+
+/** Returns null while the index is being built. */
 export function useSearchIndex(): SearchIndex | null {
   const { content } = useServices();
   const library = useLibrary();
@@ -42,14 +52,7 @@ export function useSearchIndex(): SearchIndex | null {
   );
   const [completeIndex, setCompleteIndex] = useState<SearchIndex | null>(null);
 
-  useEffect(() => {
-    let timer = setTimeout(function addSlice() {
-      index.addNextSlice();
-      if (index.isComplete) setCompleteIndex(index);
-      else timer = setTimeout(addSlice);
-    });
-    return () => clearTimeout(timer);
-  }, [index]);
+  useEffect(() => buildInSlices(index, () => setCompleteIndex(index)), [index]);
 
   return completeIndex === index ? index : null;
 }

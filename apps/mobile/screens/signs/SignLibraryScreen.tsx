@@ -1,10 +1,10 @@
 import type { Sign } from '@hardhat-ready/content';
 import { useState, type ReactElement } from 'react';
-import { SectionList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { EnglishToggle } from '@/components/EnglishToggle';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Header } from '@/components/ui/Header';
-import { ScreenFrame, useContentStyle } from '@/components/ui/Screen';
+import { ListScreen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -21,63 +21,66 @@ const FILTER_CHOICES = [
 ];
 
 /** Each sign parses an SVG when it mounts, so rows are mounted a few at a time. */
-const INITIAL_ROW_COUNT = 5;
+const INITIAL_ROW_COUNT = 4;
 const ROW_BATCH_SIZE = 2;
-/** In screen heights. */
-const RENDER_WINDOW_SIZE = 5;
 
-function splitIntoRows(signs: readonly Sign[], columnCount: number): Sign[][] {
-  return Array.from({ length: Math.ceil(signs.length / columnCount) }, (_, rowIndex) =>
-    signs.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  );
+interface SignRow {
+  signs: Sign[];
+  /** Set on the first row of a category. */
+  heading: { title: string; description: string } | null;
+}
+
+function createRows(signs: readonly Sign[], filter: string, columnCount: number): SignRow[] {
+  return Object.entries(SIGN_CATEGORIES)
+    .filter(([key]) => filter === 'all' || filter === key)
+    .flatMap(([key, category]) => {
+      const categorySigns = signs.filter((sign) => sign.category === key);
+      const rowCount = Math.ceil(categorySigns.length / columnCount);
+      return Array.from({ length: rowCount }, (_, rowIndex) => ({
+        signs: categorySigns.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+        heading: rowIndex === 0 ? category : null,
+      }));
+    });
 }
 
 export function SignLibraryScreen(): ReactElement {
   const signs = filterSigns(useServices().content.loadImages());
-  const contentStyle = useContentStyle(false);
   const columnCount = useIsCompact() ? 1 : 2;
   const [filter, setFilter] = useState('all');
   const [selectedSign, setSelectedSign] = useState<Sign | null>(null);
 
-  const sections = Object.entries(SIGN_CATEGORIES)
-    .filter(([key]) => filter === 'all' || filter === key)
-    .map(([key, category]) => {
-      const categorySigns = signs.filter((sign) => sign.category === key);
-      return { key, category, data: splitIntoRows(categorySigns, columnCount) };
-    });
-
-  function renderRow({ item: row }: { item: Sign[] }): ReactElement {
+  function renderRow({ item: row }: { item: SignRow }): ReactElement {
     return (
-      <Row style={styles.row}>
-        {row.map((sign) => (
-          <Column key={sign.id} isFlexible>
-            <SignTile sign={sign} onPress={() => setSelectedSign(sign)} />
+      <Column>
+        {row.heading && (
+          <Column gap="none">
+            <SectionTitle>{row.heading.title}</SectionTitle>
+            <Text variant="caption" color="textSecondary">
+              {row.heading.description}
+            </Text>
           </Column>
-        ))}
-        {row.length < columnCount && <Column isFlexible />}
-      </Row>
+        )}
+        <Row style={styles.row}>
+          {row.signs.map((sign) => (
+            <Column key={sign.id} isFlexible>
+              <SignTile sign={sign} onPress={() => setSelectedSign(sign)} />
+            </Column>
+          ))}
+          {row.signs.length < columnCount && <Column isFlexible />}
+        </Row>
+      </Column>
     );
   }
 
   return (
-    <ScreenFrame header={<Header title="Safety signs" actions={<EnglishToggle />} />}>
-      <SectionList
-        sections={sections}
-        contentContainerStyle={contentStyle}
+    <>
+      <ListScreen
+        header={<Header title="Safety signs" actions={<EnglishToggle />} />}
+        data={createRows(signs, filter, columnCount)}
         initialNumToRender={INITIAL_ROW_COUNT}
         maxToRenderPerBatch={ROW_BATCH_SIZE}
-        windowSize={RENDER_WINDOW_SIZE}
-        stickySectionHeadersEnabled={false}
-        keyExtractor={(row) => row.map(({ id }) => id).join()}
+        keyExtractor={(row) => row.signs.map(({ id }) => id).join()}
         renderItem={renderRow}
-        renderSectionHeader={({ section: { category } }) => (
-          <Column gap="none">
-            <SectionTitle>{category.title}</SectionTitle>
-            <Text variant="caption" color="textSecondary">
-              {category.description}
-            </Text>
-          </Column>
-        )}
         ListHeaderComponent={
           <ChipGroup
             label="Kind of sign"
@@ -88,7 +91,7 @@ export function SignLibraryScreen(): ReactElement {
         }
       />
       {selectedSign && <SignSheet sign={selectedSign} onClose={() => setSelectedSign(null)} />}
-    </ScreenFrame>
+    </>
   );
 }
 
