@@ -104,4 +104,5 @@ export const FIXED_AREA_FONT_SCALE = 1.3;
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
 export const RADIUS = { sm: 8, md: 12, lg: 16, full: 999 } as const;
 export const MIN_TOUCH_SIZE = 48;
+export const PRESSED_OPACITY = 0.65;
 export const MOTION_DURATION_MS = 220;

@@ -10,7 +10,7 @@ export interface Theme {
 
 const LIGHT_THEME: Theme = { name: 'light', colors: LIGHT_COLORS };
 const DARK_THEME: Theme = { name: 'dark', colors: DARK_COLORS };
-const ThemeContext = createContext(LIGHT_THEME);
+export const ThemeContext = createContext(LIGHT_THEME);
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const preference = useStoreState('settings', (state) => state.settings.theme);

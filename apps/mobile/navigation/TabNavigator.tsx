@@ -26,6 +26,8 @@ import { MockListScreen } from '@/screens/mock/MockListScreen';
 import { TopicListScreen } from '@/screens/practice/TopicListScreen';
 import { playTapHaptic } from '@/services/feedback';
 import type { TabParamList } from './routes';
+import { TabButton } from './TabButton';
+import { TabThemeProvider } from './TabThemeProvider';
 
 const TAB_BAR_HEIGHT = 58;
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -54,9 +56,11 @@ export function TabNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Tabs.Navigator
+      screenLayout={({ children }) => <TabThemeProvider>{children}</TabThemeProvider>}
       screenListeners={{ tabPress: playTapHaptic }}
       screenOptions={{
         headerShown: false,
+        tabBarButton: (props) => <TabButton {...props} />,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',

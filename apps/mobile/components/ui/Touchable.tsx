@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { PRESSED_OPACITY } from '@/constants/theme';
 import { useDoubleTapDetector } from '@/contexts/DoubleTapContext';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
@@ -33,5 +34,5 @@ export function Touchable({ label, onPress, style, ...props }: TouchableProps): 
 }
 
 const styles = StyleSheet.create({
-  pressed: { opacity: 0.65 },
+  pressed: { opacity: PRESSED_OPACITY },
 });

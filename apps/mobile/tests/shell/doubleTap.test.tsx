@@ -1,12 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTime,
+  openTab,
   PRESS_EVENT,
   pressControl,
   pressWithoutDelay,
   renderApp,
 } from '../support/renderApp';
-import { chooseAnswer, getShownQuestion, startMock, startPractice } from '../support/screenActions';
+import {
+  chooseAnswer,
+  completePracticeSet,
+  getShownQuestion,
+  startMock,
+  startPractice,
+} from '../support/screenActions';
 import { answerMockQuestions, startFreeMock } from '../support/storeActions';
 
 async function doubleTap(name, role = 'button') {
@@ -80,4 +87,13 @@ test('a double tap on Submit now records one mock', async () => {
   await doubleTap('Submit now');
 
   expect(app.stores.progress.getState()).toMatchObject({ mockCount: 1, totalXp: 100 });
+});
+
+test('a double tap on Done does not open the tab under it', async () => {
+  await completePracticeSet(await renderApp(), 10);
+
+  pressWithoutDelay('Done');
+  await openTab('Mocks');
+
+  expect(screen.getByRole('heading', { name: 'Practice' })).toBeOnTheScreen();
 });

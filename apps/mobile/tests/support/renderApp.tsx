@@ -76,7 +76,7 @@ export async function pressControl(name, role = 'button') {
 }
 
 export async function openTab(name) {
-  fireEvent.press(screen.getByLabelText(name));
+  fireEvent.press(screen.getByLabelText(name), PRESS_EVENT);
   await advanceTime(PRESS_INTERVAL_MS);
 }
 
