@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import { HeroCard } from './ui/Card';
 import { Column, Row } from './ui/Stack';
 import { Text } from './ui/Text';
-import { MOCK_DURATION_SEC, MOCK_PASS_MARK } from '@/domain/mockExam';
+import { MOCK_DURATION_MINUTES, MOCK_PASS_MARK } from '@/domain/mockExam';
 
 const RULES = [
   { value: MOCK_QUESTION_COUNT, unit: 'questions' },
-  { value: MOCK_DURATION_SEC / 60, unit: 'minutes' },
+  { value: MOCK_DURATION_MINUTES, unit: 'minutes' },
   { value: MOCK_PASS_MARK, unit: 'right to pass' },
 ];
 

@@ -19,8 +19,8 @@ export function indexById<Item extends { id: unknown }>(
   return new Map(items.map((item) => [item.id, item]));
 }
 
-/** Returns a function that calls `compute` on first use and then returns the same result. */
-export function computeOnce<Result>(compute: () => Result): () => Result {
-  let cache: { result: Result } | undefined;
-  return () => (cache ??= { result: compute() }).result;
+export function getItemAt<Item>(items: readonly Item[], index: number): Item {
+  const item = items[index];
+  if (item === undefined) throw new Error(`No item at index ${index} of ${items.length}`);
+  return item;
 }

@@ -7,7 +7,8 @@ import type {
   QuestionSummary,
   Topic,
 } from '@hardhat-ready/content';
-import { computeOnce, groupItems, indexById } from './collections';
+import { groupItems, indexById } from './collections';
+import { computeOnce } from './computeOnce';
 import { isUnlocked } from './entitlement';
 
 /** What the app needs at launch. It holds no question or chapter text. */

@@ -85,3 +85,7 @@ export function isUnlocked(item: { isFree: boolean }, isPremium: boolean): boole
 export function isPlanOwned(planState: PlanState): boolean {
   return planState !== 'free' && planState !== 'expired';
 }
+
+export function canSwitchToLifetime(planState: PlanState): boolean {
+  return planState === 'renewing' || planState === 'cancelled';
+}

@@ -96,7 +96,7 @@ function sortByMarkTime(questionIds: readonly string[], marks: CardMarks): strin
 }
 
 /** Returns the cards of one round. Wrong Answers keeps its newest-first order. */
-export function createRound(
+export function createRoundDeck(
   deckId: DeckId,
   { unlockedIds, lockedIds }: Deck,
   marks: CardMarks,

@@ -1,6 +1,7 @@
 import type { ChapterSummary, GuideChapter } from '@hardhat-ready/content';
 import { isUnlocked } from './entitlement';
-import { splitSentences, type TextRange } from './sentences';
+import { splitSentences } from './sentences';
+import type { TextRange } from './textRange';
 import type { SpeechPart } from './speech';
 
 const WORDS_PER_MINUTE = 140;

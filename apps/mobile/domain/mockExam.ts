@@ -4,9 +4,10 @@ import { groupItems } from './collections';
 import type { ContentLibrary } from './contentLibrary';
 import { SECOND_MS } from './time';
 
-export const MOCK_DURATION_SEC = 2700;
+export const MOCK_DURATION_MINUTES = 45;
+export const MOCK_DURATION_SEC = MOCK_DURATION_MINUTES * 60;
 export const MOCK_PASS_MARK = 45;
-export const MOCK_PASS_SHARE = MOCK_PASS_MARK / MOCK_QUESTION_COUNT;
+export const MOCK_PASS_FRACTION = MOCK_PASS_MARK / MOCK_QUESTION_COUNT;
 
 export function isPassingScore(score: number): boolean {
   return score >= MOCK_PASS_MARK;

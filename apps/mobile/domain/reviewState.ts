@@ -1,5 +1,5 @@
 import { default_w, forgetting_curve, fsrs, Rating, type FSRSState } from 'ts-fsrs';
-import { computeOnce } from './collections';
+import { computeOnce } from './computeOnce';
 import { DAY_MS } from './time';
 
 /** An answer is spaced when its question was not answered in this period before it. */

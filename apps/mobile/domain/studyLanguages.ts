@@ -53,9 +53,3 @@ export function listStudyLanguages(
       };
     });
 }
-
-/** Formats 412880 as "413 KB" and 1240000 as "1.2 MB", with a no-break space. */
-export function formatFileSize(sizeBytes: number): string {
-  const kilobytes = Math.ceil(sizeBytes / 1000);
-  return kilobytes < 1000 ? `${kilobytes}\u00A0KB` : `${(kilobytes / 1000).toFixed(1)}\u00A0MB`;
-}

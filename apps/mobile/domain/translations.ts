@@ -1,5 +1,6 @@
 import type { BundledLanguage, TranslatedItem } from '@hardhat-ready/content';
-import { computeOnce, indexById } from './collections';
+import { indexById } from './collections';
+import { computeOnce } from './computeOnce';
 import type { InstalledPack } from './contentLibrary';
 
 export interface Translations {

@@ -11,6 +11,7 @@ const REFRESH_INTERVAL_MS = 60 * MINUTE_MS;
 const STUDY_ROUTE_NAMES: string[] = [
   'PracticeQuestion',
   'QuestionAnswer',
+  'ReviewAnswers',
   'Flashcards',
   'Game',
   'Chapter',

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { GameId, GameRun } from '@/domain/gameRun';
-import type { Round } from '@/domain/games/round';
+import type { BaseRound } from '@/domain/games/round';
 import type { HistoryState } from './historyStore';
 
 export interface GameResult {
@@ -24,7 +24,7 @@ export interface GameSessionState<GameRound> {
 }
 
 /** One visit to a game. Only a finished round is stored. */
-export function createGameSessionStore<GameRound extends Round>(
+export function createGameSessionStore<GameRound extends BaseRound>(
   gameId: GameId,
   history: StoreApi<HistoryState>,
 ): StoreApi<GameSessionState<GameRound>> {

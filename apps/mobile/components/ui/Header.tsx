@@ -14,20 +14,12 @@ interface HeaderProps {
   title?: string;
   /** The button on the left. */
   exit?: 'back' | 'close' | 'none';
-  /** Defaults to going back. */
-  onExit?(): void;
   /** Shown before `title`, or in its place. */
   children?: ReactNode;
   actions?: ReactNode;
 }
 
-export function Header({
-  title,
-  exit = 'back',
-  onExit,
-  children,
-  actions,
-}: HeaderProps): ReactElement {
+export function Header({ title, exit = 'back', children, actions }: HeaderProps): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -43,7 +35,7 @@ export function Header({
           <IconButton
             icon={exit === 'back' ? ChevronLeftIcon : XMarkIcon}
             label={exit === 'back' ? 'Back' : 'Close'}
-            onPress={onExit ?? navigation.goBack}
+            onPress={navigation.goBack}
             isFilled
           />
         )}

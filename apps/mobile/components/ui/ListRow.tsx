@@ -8,7 +8,7 @@ import { TouchableCard } from './Card';
 import { Icon, type IconComponent } from './Icon';
 import { IconTile } from './IconTile';
 import { Column } from './Stack';
-import { Text } from './Text';
+import { TitleBlock } from './TitleBlock';
 
 const MIN_ICON_AND_ACCESSORY_WIDTH = 360;
 
@@ -54,12 +54,7 @@ export function ListRow({
       )}
       <Column gap="sm" isFlexible>
         <Column gap="none">
-          <Text variant="bodyStrong">{title}</Text>
-          {subtitle && (
-            <Text variant="caption" color="textSecondary">
-              {subtitle}
-            </Text>
-          )}
+          <TitleBlock title={title} subtitle={subtitle} />
         </Column>
         {children}
         {isCompact && accessory && <Column style={styles.stackedAccessory}>{accessory}</Column>}

@@ -3,17 +3,26 @@ import { useContext, useEffect, type ReactElement, type ReactNode } from 'react'
 import { Modal, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useDoubleTapDetector } from '@/contexts/DoubleTapContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { ToastHost } from './ToastHost';
 
-interface OverlayProps {
+export interface OverlayProps {
   /** Names the dialog for screen readers. */
   label: string;
   onClose(): void;
   style: ViewStyle;
+  /** Shows toasts above the modal. They end when it closes. */
+  hasToastHost?: boolean;
   children: ReactNode;
 }
 
 /** A modal layer that closes on a tap outside `children` and on Android's back button. */
-export function Overlay({ label, onClose, style, children }: OverlayProps): ReactElement {
+export function Overlay({
+  label,
+  onClose,
+  style,
+  hasToastHost,
+  children,
+}: OverlayProps): ReactElement {
   const { colors } = useTheme();
   const isDoubleTap = useDoubleTapDetector();
   const navigation = useContext(NavigationContext);
@@ -38,6 +47,7 @@ export function Overlay({ label, onClose, style, children }: OverlayProps): Reac
         />
         {children}
       </View>
+      {hasToastHost && <ToastHost />}
     </Modal>
   );
 }

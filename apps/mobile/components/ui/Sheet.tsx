@@ -4,14 +4,13 @@ import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_DURATION_MS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
-import { Overlay } from './Overlay';
+import { Overlay, type OverlayProps } from './Overlay';
 import { Column } from './Stack';
 import { Text } from './Text';
 
-interface SheetProps {
+interface SheetProps extends Pick<OverlayProps, 'onClose' | 'hasToastHost'> {
   title: string;
   message?: string;
-  onClose(): void;
   children?: ReactNode;
   /** Buttons, pinned under the scrolling content. */
   footer?: ReactNode;
@@ -21,14 +20,20 @@ interface SheetProps {
  * A bottom sheet, open while it is mounted. It is also the app's confirmation dialog.
  * iOS drops a modal presented while another is closing, so change a sheet's props between steps.
  */
-export function Sheet({ title, message, onClose, children, footer }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  message,
+  children,
+  footer,
+  ...overlayProps
+}: SheetProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetStyle = { backgroundColor: colors.surface, paddingBottom: insets.bottom + SPACING.md };
   return (
     <Overlay
+      {...overlayProps}
       label={title}
-      onClose={onClose}
       style={{ justifyContent: 'flex-end', paddingTop: insets.top + SPACING.xxl }}
     >
       <Animated.View

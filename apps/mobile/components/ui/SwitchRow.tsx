@@ -3,7 +3,7 @@ import { StyleSheet, Switch } from 'react-native';
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { TitleBlock } from './TitleBlock';
 
 interface SwitchRowProps {
   title: string;
@@ -24,12 +24,7 @@ export function SwitchRow({
   return (
     <Row style={styles.row}>
       <Column gap="none" isFlexible>
-        <Text variant="bodyStrong">{title}</Text>
-        {subtitle && (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        )}
+        <TitleBlock title={title} subtitle={subtitle} />
       </Column>
       <Switch
         accessible

@@ -4,11 +4,11 @@ import { shuffleItems, type RandomFunction } from '../random';
 import {
   addCorrectAnswer,
   addWrongAnswer,
-  getItemAt,
   NEW_ROUND,
-  type Round,
+  type BaseRound,
   type RoundSetup,
 } from './round';
+import { getItemAt } from '../collections';
 
 const SCENES_PER_ROUND = 2;
 const ADVICE_OPTION_COUNT = 3;
@@ -36,7 +36,7 @@ export interface SceneSearch {
   explainedHazard: Hazard | null;
 }
 
-export interface HazardSpotRound extends Round {
+export interface HazardSpotRound extends BaseRound {
   isDescribed: boolean;
   searches: SceneSearch[];
   searchIndex: number;

@@ -5,11 +5,11 @@ import { SECOND_MS } from '../time';
 import {
   addCorrectAnswer,
   addWrongAnswer,
-  getItemAt,
   NEW_ROUND,
-  type Round,
+  type BaseRound,
   type RoundSetup,
 } from './round';
+import { getItemAt } from '../collections';
 
 export const QUICK_FIRE_QUESTION_COUNT = 15;
 export const LIFE_COUNT = 3;
@@ -20,7 +20,7 @@ const TIME_LIMIT_STEP_MS = SECOND_MS;
 const FIRST_QUESTION_POINTS = 15;
 const POINTS_STEP = 3;
 
-export interface QuickFireRound extends Round {
+export interface QuickFireRound extends BaseRound {
   questions: Question[];
   questionIndex: number;
   /** Fixes the order of each question's options. */

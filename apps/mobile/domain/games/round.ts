@@ -11,7 +11,7 @@ export interface Tally {
 }
 
 /** The state that every game's round has. */
-export interface Round {
+export interface BaseRound {
   tally: Tally;
   isOver: boolean;
 }
@@ -38,7 +38,7 @@ const STAR_SCORES = [100, 275, 450];
 
 export const MAX_STAR_COUNT = STAR_SCORES.length;
 
-export const NEW_ROUND: Round = {
+export const NEW_ROUND: BaseRound = {
   tally: { score: 0, correctCount: 0, wrongCount: 0, comboLength: 0, lastPoints: 0 },
   isOver: false,
 };
@@ -82,10 +82,4 @@ export function addComboAnswer(tally: Tally, isCorrect: boolean, scoring: ComboS
 
 export function countStars(score: number): number {
   return STAR_SCORES.filter((starScore) => score >= starScore).length;
-}
-
-export function getItemAt<Item>(items: readonly Item[], index: number): Item {
-  const item = items[index];
-  if (item === undefined) throw new Error(`No item at index ${index} of ${items.length}`);
-  return item;
 }

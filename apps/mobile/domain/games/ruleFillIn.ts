@@ -2,12 +2,12 @@ import type { FillInRule } from '@hardhat-ready/content';
 import { shuffleItems } from '../random';
 import {
   addComboAnswer,
-  getItemAt,
   NEW_ROUND,
   type ComboScoring,
-  type Round,
+  type BaseRound,
   type RoundSetup,
 } from './round';
+import { getItemAt } from '../collections';
 
 const RULES_PER_ROUND = 6;
 const BLANK_PATTERN = /\{(\d)\}/g;
@@ -20,7 +20,7 @@ export interface RulePuzzle {
   tileOrder: number[];
 }
 
-export interface FillInRound extends Round {
+export interface FillInRound extends BaseRound {
   puzzles: RulePuzzle[];
   puzzleIndex: number;
   /** The tile in each blank. Blank n is right when it holds tile n. */

@@ -2,12 +2,12 @@ import type { Sign } from '@hardhat-ready/content';
 import { shuffleItems, type RandomFunction } from '../random';
 import {
   addComboAnswer,
-  getItemAt,
   NEW_ROUND,
   type ComboScoring,
-  type Round,
+  type BaseRound,
   type RoundSetup,
 } from './round';
+import { getItemAt } from '../collections';
 
 const BOARD_COUNT = 3;
 const PAIRS_PER_BOARD = 5;
@@ -33,7 +33,7 @@ export interface SignBoard {
   meanings: Sign[];
 }
 
-export interface SignMatchRound extends Round {
+export interface SignMatchRound extends BaseRound {
   boards: SignBoard[];
   boardIndex: number;
   matchedSignIds: string[];

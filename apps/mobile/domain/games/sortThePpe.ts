@@ -1,6 +1,12 @@
 import type { GameContent, PpeItem, PpeJob, PpePlacement } from '@hardhat-ready/content';
 import { shuffleItems } from '../random';
-import { addComboAnswer, NEW_ROUND, type ComboScoring, type Round, type RoundSetup } from './round';
+import {
+  addComboAnswer,
+  NEW_ROUND,
+  type ComboScoring,
+  type BaseRound,
+  type RoundSetup,
+} from './round';
 
 const JOBS_PER_ROUND = 3;
 
@@ -12,7 +18,7 @@ export interface KitEntry {
   placement: PpePlacement;
 }
 
-export interface PpeRound extends Round {
+export interface PpeRound extends BaseRound {
   kits: { job: PpeJob; entries: KitEntry[] }[];
   kitIndex: number;
   /** The current job's sorted entries, oldest first. */

@@ -3,18 +3,18 @@ import { shuffleItems } from '../random';
 import { SECOND_MS } from '../time';
 import {
   addComboAnswer,
-  getItemAt,
   NEW_ROUND,
   type ComboScoring,
-  type Round,
+  type BaseRound,
   type RoundSetup,
 } from './round';
+import { getItemAt } from '../collections';
 
 export const SPRINT_DURATION_MS = 60 * SECOND_MS;
 export const UNTIMED_STATEMENT_COUNT = 18;
 export const SPRINT_SCORING: ComboScoring = { basePoints: 10, comboStep: 3, penalty: 20 };
 
-export interface SprintRound extends Round {
+export interface SprintRound extends BaseRound {
   statements: Statement[];
   statementIndex: number;
   /** Null in an untimed round. */

@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useStores } from '@/contexts/AppContext';
 import { useTheme } from '@/contexts/ThemeContext';
-import { isPlanOwned } from '@/domain/entitlement';
+import { canSwitchToLifetime, isPlanOwned } from '@/domain/entitlement';
 import { useOpenPaywall } from '@/hooks/useOpenPaywall';
 import { usePlanState } from '@/hooks/usePlanState';
 import { showToast } from '@/services/feedback';
@@ -19,7 +19,7 @@ import { IdentityCard } from './IdentityCard';
 import { ManageSubscriptionRow } from './ManageSubscriptionRow';
 import { PlanCard } from './PlanCard';
 import { RestorePurchasesRow } from './RestorePurchasesRow';
-import { useIsSignedIn } from './useIsSignedIn';
+import { useIsSignedIn } from '@/hooks/useIsSignedIn';
 import { useSingleAction } from './useSingleAction';
 
 export function AccountScreen(): ReactElement {
@@ -28,7 +28,7 @@ export function AccountScreen(): ReactElement {
   const openPaywall = useOpenPaywall();
   const isSignedIn = useIsSignedIn();
   const planState = usePlanState();
-  const { runningAction, runAction } = useSingleAction();
+  const { runningAction, runExclusiveAction } = useSingleAction();
   const [sheet, setSheet] = useState<'signOut' | 'delete' | null>(null);
   const hasPlan = isPlanOwned(planState);
 
@@ -42,7 +42,7 @@ export function AccountScreen(): ReactElement {
     <Button
       title={hasPlan ? 'Sign in again' : 'Sign in or create account'}
       isBusy={runningAction !== null}
-      onPress={() => runAction('signIn', openSignInPage)}
+      onPress={() => runExclusiveAction('signIn', openSignInPage)}
     />
   );
   return (
@@ -51,7 +51,7 @@ export function AccountScreen(): ReactElement {
         {!hasPlan && <Button title="See plans" variant="accent" onPress={() => openPaywall()} />}
       </PlanCard>
       {isSignedIn && <ManageSubscriptionRow />}
-      {(planState === 'renewing' || planState === 'cancelled') && (
+      {canSwitchToLifetime(planState) && (
         <ListRow
           icon={SparklesIcon}
           title="Switch to lifetime"

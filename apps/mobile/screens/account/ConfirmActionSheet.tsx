@@ -26,7 +26,7 @@ export function ConfirmActionSheet({
   action,
   onClose,
 }: ConfirmActionSheetProps): ReactElement {
-  const { runningAction, runAction } = useSingleAction();
+  const { runningAction, runExclusiveAction } = useSingleAction();
   const [failure, setFailure] = useState<BillingFailure | null>(null);
   const isRunning = runningAction !== null;
 
@@ -50,7 +50,7 @@ export function ConfirmActionSheet({
         title={confirmTitle}
         variant="danger"
         isBusy={isRunning}
-        onPress={() => runAction('confirm', confirmAction)}
+        onPress={() => runExclusiveAction('confirm', confirmAction)}
       />
       <Button title="Not now" isDisabled={isRunning} onPress={onClose} />
     </>

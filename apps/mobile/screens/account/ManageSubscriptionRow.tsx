@@ -7,11 +7,18 @@ import { showOutcomeToast } from './accountToasts';
 import { ActionRow } from './ActionRow';
 import { useSingleAction } from './useSingleAction';
 
+const SUBTITLES = {
+  renewing: 'Cancel any time',
+  unchecked: 'Cancel any time',
+  cancelled: 'Resume it before it ends',
+  expired: 'Check your last payment',
+};
+
 export function ManageSubscriptionRow(): ReactElement | null {
   const { manageSubscription } = useStores().entitlement.getState();
   const theme = useTheme().name;
   const planState = usePlanState();
-  const { runningAction, runAction } = useSingleAction();
+  const { runningAction, runExclusiveAction } = useSingleAction();
 
   async function openManagementPage(): Promise<void> {
     const result = await manageSubscription(theme);
@@ -24,9 +31,9 @@ export function ManageSubscriptionRow(): ReactElement | null {
     <ActionRow
       icon={CreditCardIcon}
       title="Manage subscription"
-      subtitle={planState === 'cancelled' ? 'Resume it before it ends' : 'Cancel any time'}
+      subtitle={SUBTITLES[planState]}
       isBusy={runningAction !== null}
-      onPress={() => runAction('manage', openManagementPage)}
+      onPress={() => runExclusiveAction('manage', openManagementPage)}
     />
   );
 }

@@ -9,14 +9,16 @@ import { useSingleAction } from './useSingleAction';
 export function RestorePurchasesRow(): ReactElement {
   const { restorePurchases } = useStores().account.getState();
   const theme = useTheme().name;
-  const { runningAction, runAction } = useSingleAction();
+  const { runningAction, runExclusiveAction } = useSingleAction();
   return (
     <ActionRow
       icon={ArrowPathIcon}
       title="Restore purchases"
       subtitle="Bring Premium to this phone"
       isBusy={runningAction !== null}
-      onPress={() => runAction('restore', () => restorePurchases(theme).then(showRestoreToast))}
+      onPress={() =>
+        runExclusiveAction('restore', () => restorePurchases(theme).then(showRestoreToast))
+      }
     />
   );
 }

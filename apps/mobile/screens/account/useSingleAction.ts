@@ -3,14 +3,14 @@ import { useRef, useState } from 'react';
 interface SingleAction<Name> {
   runningAction: Name | null;
   /** Does nothing while `runningAction` is not null. */
-  runAction(name: Name, action: () => Promise<void>): void;
+  runExclusiveAction(name: Name, action: () => Promise<void>): void;
 }
 
 export function useSingleAction<Name extends string>(): SingleAction<Name> {
   const [runningAction, setRunningAction] = useState<Name | null>(null);
   const isRunning = useRef(false);
 
-  function runAction(name: Name, action: () => Promise<void>): void {
+  function runExclusiveAction(name: Name, action: () => Promise<void>): void {
     if (isRunning.current) return;
     isRunning.current = true;
     setRunningAction(name);
@@ -20,5 +20,5 @@ export function useSingleAction<Name extends string>(): SingleAction<Name> {
     });
   }
 
-  return { runningAction, runAction };
+  return { runningAction, runExclusiveAction };
 }

@@ -4,7 +4,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useStores } from '@/contexts/AppContext';
-import { createDeck, createRound, getDeckTitle, type Deck } from '@/domain/flashcards';
+import { createDeck, createRoundDeck, getDeckTitle, type Deck } from '@/domain/flashcards';
 import { useIsPremium } from '@/hooks/useIsPremium';
 import { useLibrary } from '@/hooks/useLibrary';
 import type { ScreenProps } from '@/navigation/routes';
@@ -14,13 +14,13 @@ import { RoundSummaryView } from './RoundSummaryView';
 import { UnlockOfferView } from './UnlockOfferView';
 import { useCardRound } from './useCardRound';
 
-interface RoundProps {
+interface CardRoundViewProps {
   title: string;
   deck: Deck;
   onRepeat(questionIds: string[]): void;
 }
 
-function Round({ title, deck, onRepeat }: RoundProps): ReactElement {
+function CardRoundView({ title, deck, onRepeat }: CardRoundViewProps): ReactElement {
   const round = useCardRound(deck);
   const [isOfferDismissed, setIsOfferDismissed] = useState(false);
   const currentId = round.questionIds[round.markedCards.length];
@@ -42,7 +42,7 @@ export function FlashcardsScreen({ navigation, route }: ScreenProps<'Flashcards'
   const [roundIndex, setRoundIndex] = useState(0);
   const [roundDeck, setRoundDeck] = useState(() => {
     const deck = createDeck(deckId, library, progress.getState().questionStats, isPremium);
-    return createRound(deckId, deck, cards.getState().marks, isLearningOnly);
+    return createRoundDeck(deckId, deck, cards.getState().marks, isLearningOnly);
   });
 
   function repeatCards(questionIds: string[]): void {
@@ -51,7 +51,7 @@ export function FlashcardsScreen({ navigation, route }: ScreenProps<'Flashcards'
   }
 
   if (roundDeck.unlockedIds.length > 0) {
-    return <Round key={roundIndex} title={title} deck={roundDeck} onRepeat={repeatCards} />;
+    return <CardRoundView key={roundIndex} title={title} deck={roundDeck} onRepeat={repeatCards} />;
   }
   return (
     <Screen header={<Header title={title} />}>

@@ -15,11 +15,9 @@ import { Column } from '@/components/ui/Stack';
 import { StatTiles } from '@/components/ui/StatTiles';
 import { Text } from '@/components/ui/Text';
 import { formatCount, formatNumber } from '@/domain/format';
-import { getCurrentStreakDays } from '@/domain/streak';
 import { getAnswerText } from '@/domain/questionText';
 import { useLibrary } from '@/hooks/useLibrary';
-import { useProgress } from '@/hooks/useProgress';
-import { useToday } from '@/hooks/useToday';
+import { useStreakDays } from '@/hooks/useStreakDays';
 import { useTranslate } from '@/hooks/useTranslate';
 import { UndoButton } from './UndoButton';
 import type { CardRound } from './useCardRound';
@@ -45,7 +43,7 @@ interface RoundSummaryViewProps {
 
 export function RoundSummaryView({ title, round, onRepeat }: RoundSummaryViewProps): ReactElement {
   const navigation = useNavigation();
-  const streakDays = getCurrentStreakDays(useProgress().streak, useToday());
+  const streakDays = useStreakDays();
   const learningIds = round.markedCards
     .filter(({ box }) => box === 'learning')
     .map(({ questionId }) => questionId);

@@ -10,17 +10,16 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { formatCount, formatNumber } from '@/domain/format';
 import { GAME_IDS } from '@/domain/gameRun';
-import { getCurrentStreakDays } from '@/domain/streak';
 import { MAX_GAME_XP } from '@/domain/xp';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useProgress } from '@/hooks/useProgress';
-import { useToday } from '@/hooks/useToday';
+import { useStreakDays } from '@/hooks/useStreakDays';
 import type { ScreenProps } from '@/navigation/routes';
 import { GameTile } from './GameTile';
 
 export function GamesScreen({ navigation }: ScreenProps<'Games'>): ReactElement {
-  const { streak, totalXp, bestGameScores } = useProgress();
-  const streakDays = getCurrentStreakDays(streak, useToday());
+  const { totalXp, bestGameScores } = useProgress();
+  const streakDays = useStreakDays();
   const isCompact = useIsCompact();
   const xpText = formatNumber(totalXp);
   const totals = (

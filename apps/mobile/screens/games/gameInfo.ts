@@ -1,4 +1,4 @@
-import { createGlyphIcon } from '@/components/topicIcons';
+import { createGlyphIcon } from '@/components/createGlyphIcon';
 import type { IconComponent } from '@/components/ui/Icon';
 import type { GameId } from '@/domain/gameRun';
 import {

@@ -57,7 +57,7 @@ export function HighlightCard({ highlight, onDelete }: HighlightCardProps): Reac
       highlight.languageCode === ENGLISH_LANGUAGE_CODE
         ? isTranslationShown
         : highlight.languageCode === studyLanguageCode && isEnglishShown;
-    if (shouldToggle) toggleEnglish();
+    if (shouldToggle && !isLocked) toggleEnglish();
     openChapter(chapter, highlight.id);
   }
 

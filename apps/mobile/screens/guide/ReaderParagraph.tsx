@@ -8,8 +8,8 @@ import { SPACING, TEXT_STYLES, type Colors } from '@/constants/theme';
 import { useServices } from '@/contexts/AppContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { ParagraphRange, Sentence } from '@/domain/guide';
-import { splitSpans, type TextSpan } from '@/domain/highlights';
-import type { TextRange } from '@/domain/sentences';
+import { splitSpans, type TextSpan } from '@/domain/textSpans';
+import type { TextRange } from '@/domain/textRange';
 import { createParagraphGesture } from './paragraphGesture';
 import type { ReaderLayout } from './ReaderLayout';
 
@@ -69,7 +69,7 @@ export const ReaderParagraph = memo(function ReaderParagraph({
       }),
     [paragraphIndex, text, sentences, layout, onTapSentence, onHighlight],
   );
-  const yellowRanges = selection ? [...highlightRanges, selection] : highlightRanges;
+  const shownHighlightRanges = selection ? [...highlightRanges, selection] : highlightRanges;
 
   return (
     <View
@@ -98,7 +98,7 @@ export const ReaderParagraph = memo(function ReaderParagraph({
               onMeasure();
             }}
           >
-            {splitSpans(text.length, yellowRanges, spokenRange).map((span) => (
+            {splitSpans(text.length, shownHighlightRanges, spokenRange).map((span) => (
               <Text key={span.start} variant="reader" style={getSpanStyle(span, colors)}>
                 {text.slice(span.start, span.end)}
               </Text>

@@ -1,13 +1,13 @@
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { findSentence, type Sentence } from '@/domain/guide';
-import { getWordRange, type TextRange } from '@/domain/sentences';
+import { getWordRange, type TextRange } from '@/domain/textRange';
 import type { Point } from '@/domain/point';
 import { getOffsetAtPoint } from '@/domain/textLayout';
 import { playTapHaptic } from '@/services/feedback';
 import type { ReaderLayout } from './ReaderLayout';
 
 const LONG_PRESS_DURATION_MS = 400;
-/** A finger held still wobbles by less than this. */
+/** Movement below this distance, in points, is not a drag. */
 const DRAG_DISTANCE = 16;
 const MAX_TAP_DISTANCE = 10;
 

@@ -3,7 +3,7 @@ import ClipboardDocumentCheckIcon from 'react-native-heroicons/outline/Clipboard
 import type { AttemptSetup } from '@/domain/attempt';
 import { isMockDue } from '@/domain/dailyPlan';
 import { FRESH_MOCK_TITLE } from '@/domain/freshMock';
-import { MOCK_DURATION_SEC } from '@/domain/mockExam';
+import { MOCK_DURATION_MINUTES } from '@/domain/mockExam';
 import { useAssembleFreshMock } from '@/hooks/useAssembleFreshMock';
 import { useIsPremium } from '@/hooks/useIsPremium';
 import { useLibrary } from '@/hooks/useLibrary';
@@ -38,7 +38,7 @@ export function DueMockRow(): ReactElement | null {
       <HeroRow
         icon={ClipboardDocumentCheckIcon}
         title="Time for a mock"
-        subtitle={`${freeExam?.title ?? FRESH_MOCK_TITLE} · ${MOCK_DURATION_SEC / 60} minutes`}
+        subtitle={`${freeExam?.title ?? FRESH_MOCK_TITLE} · ${MOCK_DURATION_MINUTES} minutes`}
         onPress={selectMock}
       />
       {setup && <StartMockSheet setup={setup} onClose={() => setSetup(null)} />}

@@ -6,6 +6,7 @@ import { useStores } from '@/contexts/AppContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { getDaysUntilCheck } from '@/domain/entitlement';
 import { formatCount } from '@/domain/format';
+import { useIsSignedIn } from '@/hooks/useIsSignedIn';
 import { useStoreState } from '@/hooks/useStoreState';
 import { showRestoreToast } from '../account/accountToasts';
 import { useSingleAction } from '../account/useSingleAction';
@@ -14,10 +15,10 @@ import { useSingleAction } from '../account/useSingleAction';
 export function EntitlementNotice(): ReactElement | null {
   const { restorePurchases } = useStores().account.getState();
   const theme = useTheme().name;
-  const isSignedIn = useStoreState('account', (state) => state.email !== null);
+  const isSignedIn = useIsSignedIn();
   const entitlement = useStoreState('entitlement', (state) => state.entitlement);
   const remainingDays = useStoreState('time', (state) => getDaysUntilCheck(entitlement, state.now));
-  const { runningAction, runAction } = useSingleAction();
+  const { runningAction, runExclusiveAction } = useSingleAction();
   if (remainingDays === null) return null;
 
   const instruction = isSignedIn ? 'Go online' : 'Sign in';
@@ -28,7 +29,8 @@ export function EntitlementNotice(): ReactElement | null {
   const idleTitle = isSignedIn ? 'Check now' : 'Sign in';
   const action = {
     title: runningAction ? 'Checking' : idleTitle,
-    onPress: () => runAction('restore', () => restorePurchases(theme).then(showRestoreToast)),
+    onPress: () =>
+      runExclusiveAction('restore', () => restorePurchases(theme).then(showRestoreToast)),
   };
   return (
     <Notice tone="warning" icon={isSignedIn ? WifiIcon : UserIcon} text={text} action={action} />

@@ -11,17 +11,16 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StatTiles } from '@/components/ui/StatTiles';
 import { APP_NAME } from '@/constants/messages';
 import { formatNumber } from '@/domain/format';
-import { getCurrentStreakDays } from '@/domain/streak';
 import { useProgress } from '@/hooks/useProgress';
-import { useToday } from '@/hooks/useToday';
+import { useStreakDays } from '@/hooks/useStreakDays';
 import { AdBanner } from './AdBanner';
 import { CountdownCard } from './CountdownCard';
 import { EntitlementNotice } from './EntitlementNotice';
 import { HomeTiles } from './HomeTiles';
 
 export function HomeScreen(): ReactElement {
-  const { streak, totalXp, recentMockResults } = useProgress();
-  const streakDays = getCurrentStreakDays(streak, useToday());
+  const { totalXp, recentMockResults } = useProgress();
+  const streakDays = useStreakDays();
   const latestMock = recentMockResults.at(-1);
   const latestScore = latestMock ? `${latestMock.score}/${latestMock.total}` : 'None';
   const header = (

@@ -10,7 +10,7 @@ import RectangleStackIcon from 'react-native-heroicons/outline/RectangleStackIco
 import { SPACING } from '@/constants/theme';
 import { getWrongQuestionIds } from '@/domain/flashcards';
 import { formatCount } from '@/domain/format';
-import { MOCK_DURATION_SEC } from '@/domain/mockExam';
+import { MOCK_DURATION_MINUTES } from '@/domain/mockExam';
 import { getTopicProgress } from '@/domain/questionStats';
 import { useLibrary } from '@/hooks/useLibrary';
 import { useProgress } from '@/hooks/useProgress';
@@ -35,7 +35,7 @@ export function HomeTiles(): ReactElement {
       <HomeTile
         icon={ClipboardDocumentCheckIcon}
         title="Mock Exam"
-        subtitle={formatCount(MOCK_DURATION_SEC / 60, 'minute')}
+        subtitle={formatCount(MOCK_DURATION_MINUTES, 'minute')}
         onPress={() => navigation.navigate('Tabs', { screen: 'Mocks' })}
       />
       <HomeTile

@@ -12,9 +12,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { FIXED_AREA_FONT_SCALE, SPACING } from '@/constants/theme';
-import { getCurrentStreakDays } from '@/domain/streak';
 import { parseLocalDate, toLocalDate } from '@/domain/time';
 import { useProgress } from '@/hooks/useProgress';
+import { useStreakDays } from '@/hooks/useStreakDays';
 import { useToday } from '@/hooks/useToday';
 import { announceText } from '@/services/feedback';
 import { MonthGrid } from './MonthGrid';
@@ -23,9 +23,9 @@ const MONTH_FORMAT = 'MMMM yyyy';
 
 export function StreakCalendarCard(): ReactElement {
   const today = useToday();
-  const { streak, recentActiveDates } = useProgress();
+  const { recentActiveDates } = useProgress();
   const [monthOffset, setMonthOffset] = useState(0);
-  const streakDays = getCurrentStreakDays(streak, today);
+  const streakDays = useStreakDays();
   const month = addMonths(startOfMonth(parseLocalDate(today)), monthOffset);
   const firstDate = toLocalDate(month);
   const hasEarlierActivity = recentActiveDates.some((date) => date < firstDate);

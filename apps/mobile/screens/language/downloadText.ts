@@ -1,6 +1,7 @@
 import { OFFLINE_MESSAGE } from '@/constants/messages';
 import type { PackFailure } from '@/domain/packs';
-import { formatFileSize, type StudyLanguage } from '@/domain/studyLanguages';
+import type { StudyLanguage } from '@/domain/studyLanguages';
+import { formatFileSize } from '@/domain/format';
 
 export const FAILURE_MESSAGES: Record<PackFailure, string> = {
   unreachable: OFFLINE_MESSAGE,

@@ -24,12 +24,12 @@ function getResultMessage({ passed, score }: Attempt): string {
   return `You need ${missingMarks} to pass. Review your answers, then practise the topics at the top of the list.`;
 }
 
-interface MockResultProps {
+interface MockResultViewProps {
   attempt: Attempt;
   sequenceNumber: number;
 }
 
-function MockResult({ attempt, sequenceNumber }: MockResultProps): ReactElement {
+function MockResultView({ attempt, sequenceNumber }: MockResultViewProps): ReactElement {
   const navigation = useNavigation();
   const { title, score, total, durationSec } = attempt;
   const isPassed = attempt.passed === true;
@@ -83,7 +83,7 @@ export function MockResultScreen({ route }: ScreenProps<'MockResult'>): ReactEle
   const { sequenceNumber } = route.params;
   return (
     <FinishedAttemptLoader sequenceNumber={sequenceNumber}>
-      {(attempt) => <MockResult attempt={attempt} sequenceNumber={sequenceNumber} />}
+      {(attempt) => <MockResultView attempt={attempt} sequenceNumber={sequenceNumber} />}
     </FinishedAttemptLoader>
   );
 }

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useStores } from '@/contexts/AppContext';
 import { countAnswered, type AttemptSetup } from '@/domain/attempt';
-import { MOCK_DURATION_SEC } from '@/domain/mockExam';
+import { MOCK_DURATION_MINUTES } from '@/domain/mockExam';
 import { useStoreState } from '@/hooks/useStoreState';
 
 interface StartMockSheetProps {
@@ -48,7 +48,7 @@ export function StartMockSheet({ setup, onClose }: StartMockSheetProps): ReactEl
   return (
     <Sheet
       title={setup.title}
-      message={`You have ${MOCK_DURATION_SEC / 60} minutes. The clock keeps running if you leave the app. You can change any answer until you submit.`}
+      message={`You have ${MOCK_DURATION_MINUTES} minutes. The clock keeps running if you leave the app. You can change any answer until you submit.`}
       onClose={onClose}
       footer={
         <>

@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { IdentityCard } from '../account/IdentityCard';
-import { useIsSignedIn } from '../account/useIsSignedIn';
+import { useIsSignedIn } from '@/hooks/useIsSignedIn';
 import { describeRenewal, formatPlanPrice, PLAN_TEXT } from './planText';
 import { PremiumBenefits } from './PremiumBenefits';
 

@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { canSwitchToLifetime } from '@/domain/entitlement';
 import { usePlanState } from '@/hooks/usePlanState';
 import { OUTCOME_TEXT } from '../account/outcomes';
 import { PlanCard } from '../account/PlanCard';
@@ -35,7 +36,7 @@ export function CurrentPlanView({
   onClose,
 }: CurrentPlanViewProps): ReactElement {
   const planState = usePlanState();
-  const canUpgrade = planState === 'renewing' || planState === 'cancelled';
+  const canUpgrade = canSwitchToLifetime(planState);
 
   function renderFooter(): ReactElement {
     if (planState === 'unchecked')

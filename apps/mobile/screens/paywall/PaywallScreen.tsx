@@ -6,13 +6,13 @@ import { isPlanOwned, type PlanId } from '@/domain/entitlement';
 import { usePlanState } from '@/hooks/usePlanState';
 import { useStoreState } from '@/hooks/useStoreState';
 import type { ScreenProps } from '@/navigation/routes';
-import { useIsSignedIn } from '../account/useIsSignedIn';
+import { useIsSignedIn } from '@/hooks/useIsSignedIn';
 import { CheckoutView } from './CheckoutView';
 import { ConfirmingView } from './ConfirmingView';
 import { CurrentPlanView } from './CurrentPlanView';
 import { OfferView } from './OfferView';
 import { OutcomeView } from './OutcomeView';
-import { useAndroidBack } from './useAndroidBack';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useExitOnNewPlan } from './useExitOnNewPlan';
 import { usePaywallActions } from './usePaywallActions';
 import { usePlans } from './usePlans';
@@ -28,14 +28,15 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   const hasPlan = isPlanOwned(planState);
   const planId = hasPlan ? 'lifetime' : chosenPlanId;
   const plan = plansRequest.plans.find(({ id }) => id === planId);
-  const { runningAction, result, startAction, dismissResult } = usePaywallActions(planId, () =>
-    setIsCheckoutOpen(true),
+  const { runningAction, result, startPaywallAction, dismissResult } = usePaywallActions(
+    planId,
+    () => setIsCheckoutOpen(true),
   );
   useExitOnNewPlan(route.params?.next);
   useAndroidBack(!confirmation && (result !== null || isCheckoutOpen), showPlans);
 
   function startPurchase(): void {
-    if (isSignedIn) startAction('purchase');
+    if (isSignedIn) startPaywallAction('purchase');
     else setIsCheckoutOpen(true);
   }
 
@@ -50,7 +51,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
       title="Restore"
       variant="link"
       isBusy={runningAction === 'restore'}
-      onPress={() => startAction('restore')}
+      onPress={() => startPaywallAction('restore')}
     />
   );
   const header = <Header title="Premium" exit="close" actions={restoreButton} />;
@@ -62,7 +63,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
       isBusy={runningAction === 'manage'}
       onPress={() =>
         isSignedIn
-          ? startAction('manage')
+          ? startPaywallAction('manage')
           : navigation.navigate('Account', undefined, { pop: true })
       }
     />
@@ -87,7 +88,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
         header={header}
         outcome={result.outcome}
         isRetrying={runningAction !== null}
-        onRetry={() => startAction(result.actionName)}
+        onRetry={() => startPaywallAction(result.actionName)}
         onBack={showPlans}
       />
     );
@@ -98,7 +99,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
         header={header}
         plan={plan}
         isBusy={runningAction !== null}
-        onSignIn={() => startAction('signIn')}
+        onSignIn={() => startPaywallAction('signIn')}
         onPurchase={startPurchase}
         onBack={showPlans}
       />
@@ -113,7 +114,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
         lifetimePlan={plan}
         isBusy={runningAction !== null}
         onUpgrade={startPurchase}
-        onCheck={() => startAction('restore')}
+        onCheck={() => startPaywallAction('restore')}
         onClose={navigation.goBack}
       />
     );

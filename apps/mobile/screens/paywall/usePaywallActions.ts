@@ -12,7 +12,7 @@ interface PaywallActions {
   runningAction: ActionName | null;
   /** The last action and how it ended, when that needs its own view. */
   result: { actionName: ActionName; outcome: Outcome } | null;
-  startAction(name: ActionName): void;
+  startPaywallAction(name: ActionName): void;
   dismissResult(): void;
 }
 
@@ -21,7 +21,7 @@ export function usePaywallActions(planId: PlanId, onSignInRequired: () => void):
   const { signIn, restorePurchases } = stores.account.getState();
   const { purchase, manageSubscription } = stores.entitlement.getState();
   const theme = useTheme().name;
-  const { runningAction, runAction } = useSingleAction<ActionName>();
+  const { runningAction, runExclusiveAction } = useSingleAction<ActionName>();
   const [result, setResult] = useState<PaywallActions['result']>(null);
 
   const actions: Record<ActionName, () => Promise<Outcome | null>> = {
@@ -45,8 +45,8 @@ export function usePaywallActions(planId: PlanId, onSignInRequired: () => void):
     },
   };
 
-  function startAction(actionName: ActionName): void {
-    runAction(actionName, async () => {
+  function startPaywallAction(actionName: ActionName): void {
+    runExclusiveAction(actionName, async () => {
       const outcome = await actions[actionName]();
       // `signInRequired` is handled by each action, and `pending` is shown from `confirmation`.
       const hasView = outcome !== null && outcome !== 'signInRequired' && outcome !== 'pending';
@@ -54,5 +54,5 @@ export function usePaywallActions(planId: PlanId, onSignInRequired: () => void):
     });
   }
 
-  return { runningAction, result, startAction, dismissResult: () => setResult(null) };
+  return { runningAction, result, startPaywallAction, dismissResult: () => setResult(null) };
 }

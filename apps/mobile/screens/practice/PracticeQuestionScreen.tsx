@@ -30,6 +30,7 @@ export function PracticeQuestionScreen({
   const translate = useTranslate();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
+  const scrolledAnswerKeyRef = useRef<string | null>(null);
 
   const answer = session?.attempt.answers[session.questionIndex];
   if (!session || !answer) return null;
@@ -49,7 +50,11 @@ export function PracticeQuestionScreen({
     if (sequenceNumber !== null) navigation.replace('PracticeResult', { sequenceNumber });
   }
 
+  /** Scrolls once for each answer: a switch of language lays the explanation out again. */
   function scrollToExplanation({ nativeEvent }: LayoutChangeEvent): void {
+    const answerKey = `${attempt.id}/${questionIndex}`;
+    if (scrolledAnswerKeyRef.current === answerKey) return;
+    scrolledAnswerKeyRef.current = answerKey;
     const y = nativeEvent.layout.y - EXPLANATION_SCROLL_MARGIN;
     scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
   }

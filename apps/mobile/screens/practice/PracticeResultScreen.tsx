@@ -15,32 +15,31 @@ import { StatTiles } from '@/components/ui/StatTiles';
 import { Text } from '@/components/ui/Text';
 import type { Attempt } from '@/domain/attempt';
 import { formatCount } from '@/domain/format';
-import { MOCK_PASS_SHARE } from '@/domain/mockExam';
-import { getCurrentStreakDays } from '@/domain/streak';
+import { MOCK_PASS_FRACTION } from '@/domain/mockExam';
 import { getAttemptXp } from '@/domain/xp';
-import { useProgress } from '@/hooks/useProgress';
 import { useStartPractice } from '@/hooks/useStartPractice';
-import { useToday } from '@/hooks/useToday';
+import { useStreakDays } from '@/hooks/useStreakDays';
 import { useUnlockedQuestionIds } from '@/hooks/useUnlockedQuestionIds';
 import type { ScreenProps } from '@/navigation/routes';
 
-function getResultText(share: number): { title: string; message: string } {
-  if (share === 1) return { title: 'Full marks', message: 'Every answer right. Keep it up.' };
-  if (share >= MOCK_PASS_SHARE) {
+function getResultText(scoreFraction: number): { title: string; message: string } {
+  if (scoreFraction === 1)
+    return { title: 'Full marks', message: 'Every answer right. Keep it up.' };
+  if (scoreFraction >= MOCK_PASS_FRACTION) {
     return { title: 'Good work', message: 'That’s the level you need in the test.' };
   }
   return { title: 'Keep going', message: 'You need 9 in 10 to pass. Go over the ones you missed.' };
 }
 
-interface PracticeResultProps {
+interface PracticeResultViewProps {
   attempt: Attempt;
   sequenceNumber: number;
 }
 
-function PracticeResult({ attempt, sequenceNumber }: PracticeResultProps): ReactElement {
+function PracticeResultView({ attempt, sequenceNumber }: PracticeResultViewProps): ReactElement {
   const navigation = useNavigation();
   const startPractice = useStartPractice();
-  const streakDays = getCurrentStreakDays(useProgress().streak, useToday());
+  const streakDays = useStreakDays();
   const { title, topicId, score, total } = attempt;
   const wrongIds = attempt.answers
     .filter(({ correct }) => !correct)
@@ -60,7 +59,7 @@ function PracticeResult({ attempt, sequenceNumber }: PracticeResultProps): React
       <ScoreCard
         score={score}
         total={total}
-        isCelebrated={score / total >= MOCK_PASS_SHARE}
+        isCelebrated={score / total >= MOCK_PASS_FRACTION}
         verdict={
           <Text role="heading" variant="question">
             {resultText.title}
@@ -102,7 +101,7 @@ export function PracticeResultScreen({ route }: ScreenProps<'PracticeResult'>): 
   const { sequenceNumber } = route.params;
   return (
     <FinishedAttemptLoader sequenceNumber={sequenceNumber}>
-      {(attempt) => <PracticeResult attempt={attempt} sequenceNumber={sequenceNumber} />}
+      {(attempt) => <PracticeResultView attempt={attempt} sequenceNumber={sequenceNumber} />}
     </FinishedAttemptLoader>
   );
 }

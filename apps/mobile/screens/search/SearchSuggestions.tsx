@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import ExclamationTriangleIcon from 'react-native-heroicons/outline/ExclamationTriangleIcon';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
@@ -11,6 +11,12 @@ const SUGGESTED_QUERIES = ['Ladder', 'Asbestos', 'Extinguisher', 'Harness', 'Fir
 
 export function SearchSuggestions({ onSelect }: { onSelect(query: string): void }): ReactElement {
   const navigation = useNavigation();
+
+  function openSignLibrary(): void {
+    Keyboard.dismiss();
+    navigation.navigate('SignLibrary');
+  }
+
   return (
     <Column gap="lg">
       <Column gap="xs">
@@ -37,7 +43,7 @@ export function SearchSuggestions({ onSelect }: { onSelect(query: string): void 
         icon={ExclamationTriangleIcon}
         title="Safety signs"
         subtitle="Browse them all by picture"
-        onPress={() => navigation.navigate('SignLibrary')}
+        onPress={openSignLibrary}
       />
     </Column>
   );

@@ -25,11 +25,14 @@ export function ReminderCard(): ReactElement {
   useEffect(() => {
     if (!isReminderOn && !isBlocked) return;
     function checkPermission(): void {
-      void reminders.hasPermission().then((isGranted) => setIsBlocked(!isGranted));
+      void reminders.hasPermission().then((isGranted) => {
+        if (isGranted && isBlocked) updateSettings({ isReminderOn: true });
+        setIsBlocked(!isGranted);
+      });
     }
     checkPermission();
     return lifecycle.subscribe(checkPermission);
-  }, [reminders, lifecycle, isReminderOn, isBlocked]);
+  }, [reminders, lifecycle, isReminderOn, isBlocked, updateSettings]);
 
   async function switchReminder(isOn: boolean): Promise<void> {
     const isGranted = isOn && (await reminders.requestPermission());

@@ -26,6 +26,7 @@ export function SignSheet({ sign, onClose }: SignSheetProps): ReactElement {
     <Sheet
       title={item.meaning}
       onClose={onClose}
+      hasToastHost
       footer={<Button title="Done" onPress={onClose} />}
     >
       <ContentPicture imageRef={sign.id} />

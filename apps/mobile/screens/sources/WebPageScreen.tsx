@@ -1,14 +1,16 @@
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ExclamationTriangleIcon from 'react-native-heroicons/outline/ExclamationTriangleIcon';
 import SignalSlashIcon from 'react-native-heroicons/outline/SignalSlashIcon';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { WebView } from 'react-native-webview';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen, ScreenFrame } from '@/components/ui/Screen';
 import { OFFLINE_MESSAGE } from '@/constants/messages';
 import { useServices } from '@/contexts/AppContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import type { ScreenProps } from '@/navigation/routes';
 
 type PageState = 'checking' | 'loading' | 'loaded' | 'offline' | 'failed';
@@ -28,6 +30,10 @@ export function WebPageScreen({ route }: ScreenProps<'WebPage'>): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [pageState, setPageState] = useState<PageState>('checking');
+  const [canGoBack, setCanGoBack] = useState(false);
+  const pageRef = useRef<WebView>(null);
+
+  useAndroidBack(pageState === 'loaded' && canGoBack, () => pageRef.current?.goBack());
 
   useEffect(() => {
     if (pageState !== 'checking') return;
@@ -59,7 +65,15 @@ export function WebPageScreen({ route }: ScreenProps<'WebPage'>): ReactElement {
   return (
     <ScreenFrame header={header}>
       <View style={[styles.page, { marginBottom: insets.bottom }]}>
-        {pageState !== 'checking' && <WebPage url={url} onLoad={markLoaded} onError={markFailed} />}
+        {pageState !== 'checking' && (
+          <WebPage
+            ref={pageRef}
+            url={url}
+            onChangeCanGoBack={setCanGoBack}
+            onLoad={markLoaded}
+            onError={markFailed}
+          />
+        )}
       </View>
       {pageState !== 'loaded' && (
         <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>

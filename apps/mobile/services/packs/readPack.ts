@@ -1,4 +1,5 @@
-import { computeOnce, indexById } from '@/domain/collections';
+import { indexById } from '@/domain/collections';
+import { computeOnce } from '@/domain/computeOnce';
 import type { ContentSummaries, InstalledPack } from '@/domain/contentLibrary';
 import type { PackId } from '@/domain/packs';
 import { findShardIndex } from '@/domain/packShards';

@@ -2,7 +2,7 @@ import {
   createGuideDevice,
   finishUtterances,
   getUnderlinedTexts,
-  getYellowTexts,
+  getHighlightedTexts,
   longPressWord,
   openFirstChapter,
 } from '../support/guideActions';
@@ -21,5 +21,5 @@ test('acceptance check 10: sentences are marked in turn, and a highlight persist
   await restartApp(app);
   await openTab('Guide');
   await pressControl('Highlights, 1 saved');
-  expect(getYellowTexts()).toEqual(['Nets come second.']);
+  expect(getHighlightedTexts()).toEqual(['Nets come second.']);
 });

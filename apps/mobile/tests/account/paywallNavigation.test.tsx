@@ -1,10 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
-import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+import { screen } from '@testing-library/react-native';
+import { describeHardwareBack, pressHardwareBack } from '../support/hardwareBack';
+import { pressControl, renderApp } from '../support/renderApp';
 import { BUY_LIFETIME, expectHeading, openPremiumTopic, setDevSettings } from './accountActions';
 import { createReply, createServerDevice } from './fakeServer';
-
-const describeOnAndroid = Platform.OS === 'android' ? describe : describe.skip;
 
 async function openPaywall(options) {
   const app = await renderApp(options);
@@ -23,25 +21,7 @@ test('Manage subscription asks for a sign-in when the session has ended', async 
   expect(screen.getByText('You’re not signed in. Sign in to carry on.')).toBeOnTheScreen();
 });
 
-describeOnAndroid('the hardware back button', () => {
-  let listeners;
-
-  beforeEach(() => {
-    listeners = [];
-    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
-      listeners.push(listener);
-      return { remove: () => (listeners = listeners.filter((other) => other !== listener)) };
-    });
-  });
-
-  afterEach(() => jest.restoreAllMocks());
-
-  /** As on Android, listeners run newest first until one returns true. */
-  async function pressHardwareBack() {
-    await act(async () => [...listeners].reverse().some((listener) => listener()));
-    await advanceTime();
-  }
-
+describeHardwareBack(() => {
   test('returns from checkout to the plans', async () => {
     await openPaywall();
     await pressControl(BUY_LIFETIME);

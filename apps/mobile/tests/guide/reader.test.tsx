@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import {
   createGuideDevice,
-  getYellowTexts,
+  getHighlightedTexts,
   layOutChapter,
   longPressWord,
   openFirstChapter,
@@ -97,7 +97,7 @@ describe('highlights', () => {
 
     await longPressWord(0, 5);
 
-    expect(getYellowTexts()).toEqual(['Use a platform, e.g. a tower.']);
+    expect(getHighlightedTexts()).toEqual(['Use a platform, e.g. a tower.']);
   });
 
   test('a long-press and drag marks a range of words', async () => {
@@ -105,7 +105,7 @@ describe('highlights', () => {
 
     await longPressWord(1, 3, { endWordIndex: 1 });
 
-    expect(getYellowTexts()).toEqual(['come first. Nets']);
+    expect(getHighlightedTexts()).toEqual(['come first. Nets']);
   });
 
   test('a cancelled gesture saves nothing', async () => {
@@ -113,7 +113,7 @@ describe('highlights', () => {
 
     await longPressWord(1, 0, { endState: State.CANCELLED });
 
-    expect(getYellowTexts()).toEqual([]);
+    expect(getHighlightedTexts()).toEqual([]);
   });
 
   test('the Highlight button marks the tapped sentence', async () => {
@@ -122,7 +122,7 @@ describe('highlights', () => {
 
     await pressControl('Highlight this sentence');
 
-    expect(getYellowTexts()).toEqual(['Rails come first.']);
+    expect(getHighlightedTexts()).toEqual(['Rails come first.']);
   });
 
   test('overlapping highlights are listed as one', async () => {
@@ -132,7 +132,7 @@ describe('highlights', () => {
 
     await pressControl('Highlights');
 
-    expect(getYellowTexts()).toEqual(['Rails come first. Nets']);
+    expect(getHighlightedTexts()).toEqual(['Rails come first. Nets']);
   });
 
   test('the list opens a highlight at its line in the chapter', async () => {
@@ -155,7 +155,7 @@ describe('highlights', () => {
 
     await pressControl('Căderile ucid. From Falls');
 
-    expect(getYellowTexts()).toEqual(['Căderile ucid.']);
+    expect(getHighlightedTexts()).toEqual(['Căderile ucid.']);
   });
 
   test('deleting a highlight from the list clears it from the chapter', async () => {
@@ -167,7 +167,7 @@ describe('highlights', () => {
     await pressControl('Delete');
     await pressControl('Back to reading');
 
-    expect(getYellowTexts()).toEqual([]);
+    expect(getHighlightedTexts()).toEqual([]);
   });
 
   test('a highlight in a chapter that is now locked stays listed, behind the Paywall', async () => {
@@ -182,5 +182,26 @@ describe('highlights', () => {
     await pressControl('Tie it. From Ladders and stepladders, Locked');
 
     expect(screen.getByRole('heading', PAYWALL_HEADING)).toBeOnTheScreen();
+  });
+
+  test('a locked highlight leaves the displayed language unchanged', async () => {
+    const chapterText = { chapterId: 'ch-01-2', languageCode: 'ro', paragraphs: ['Leag-o.'] };
+    await renderApp({
+      prepare(launch) {
+        selectRomanian(launch);
+        launch.stores.highlights
+          .getState()
+          .add(chapterText, { paragraphIndex: 0, start: 0, end: 7 });
+      },
+    });
+    await openTab('Guide');
+    await pressControl('Show English');
+    await pressControl('Highlights, 1 saved');
+
+    await pressControl(/^Leag-o\./);
+    await pressControl('Close');
+    await pressControl('Back');
+
+    expect(screen.getByRole('button', { name: 'Show translation' })).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { getWordRange, splitSentences } from '@/domain/sentences';
+import { splitSentences } from '@/domain/sentences';
+import { getWordRange } from '@/domain/textRange';
 
 function getSentenceTexts(text, languageCode) {
   return splitSentences(text, languageCode).map(({ start, end }) => text.slice(start, end));

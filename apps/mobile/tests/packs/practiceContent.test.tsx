@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import {
   createPackDevice,
   createQuestionPack,
@@ -7,7 +8,12 @@ import {
   getFirstStem,
 } from '../support/packs';
 import { advanceTime, backgroundApp, pressControl, renderApp } from '../support/renderApp';
-import { getShownQuestion, startPractice } from '../support/screenActions';
+import {
+  chooseAnswer,
+  completePracticeSet,
+  getShownQuestion,
+  startPractice,
+} from '../support/screenActions';
 
 async function renderInRomanian() {
   return renderApp({
@@ -66,4 +72,30 @@ test('applies a deferred English update when the practice screen closes', async 
   await pressControl('Close');
 
   expect(getFirstStem(app)).toBe('Corrected stem?');
+});
+
+test('defers an English update while answers are being reviewed', async () => {
+  const app = await renderApp({ device: createPackDevice() });
+  await completePracticeSet(app, 9);
+  await pressControl(/^Review/);
+
+  app.services.packs.server.publish(createQuestionPack({ stem: 'Corrected stem?' }));
+  await backgroundApp(app, 1000);
+  await advanceTime(1000);
+
+  expect(getFirstStem(app)).toBe(FIRST_QUESTION.stem);
+});
+
+test('does not scroll to the explanation again when English is shown', async () => {
+  const app = await renderInRomanian();
+  await startPractice();
+  await chooseAnswer(app, 'practice', true);
+  const layOutExplanation = (y) =>
+    fireEvent(screen.getByText('That’s right.'), 'layout', { nativeEvent: { layout: { y } } });
+  layOutExplanation(500);
+
+  await pressControl('Show English');
+  layOutExplanation(450);
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 420, animated: true });
 });

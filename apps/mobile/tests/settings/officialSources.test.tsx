@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { WebView } from 'react-native-webview';
 import { DeviceWebPage } from '@/services/DeviceWebPage';
 import { createDevice } from '../support/device';
+import { describeHardwareBack, pressHardwareBack } from '../support/hardwareBack';
 import { openMenuItem, pressControl, renderApp } from '../support/renderApp';
 
 async function openHsePage({ isOffline = false } = {}) {
@@ -49,4 +50,27 @@ test.each([
 ])('navigation to %s is allowed: %s', async (url, expected) => {
   await openHsePage();
   expect(getWebViewProps().onShouldStartLoadWithRequest({ url })).toBe(expected);
+});
+
+describeHardwareBack(() => {
+  test('goes back one page after a link was followed', async () => {
+    await openHsePage();
+    const goBack = jest.fn();
+    getWebViewProps().ref.current = { goBack };
+    await act(async () => getWebViewProps().onLoad());
+    await act(async () => getWebViewProps().onNavigationStateChange({ canGoBack: true }));
+
+    await pressHardwareBack();
+
+    expect(goBack).toHaveBeenCalledTimes(1);
+  });
+
+  test('closes the browser from its first page', async () => {
+    await openHsePage();
+    await act(async () => getWebViewProps().onLoad());
+
+    await pressHardwareBack();
+
+    expect(screen.UNSAFE_queryByType(WebView)).toBeNull();
+  });
 });

@@ -69,3 +69,12 @@ test('the notice is removed once the permission is granted in the phone settings
   await backgroundApp(app, 1000);
   expect(screen.queryByText('Notifications are off for this app.')).toBeNull();
 });
+
+test('a refused reminder is scheduled once the permission is granted', async () => {
+  const app = await renderApp();
+  app.services.reminders.isAllowed = false;
+  await switchReminder(true);
+  app.services.reminders.isAllowed = true;
+  await backgroundApp(app, 1000);
+  expect(app.services.reminders.pendingDates[0]).toEqual(new Date(2027, 0, 10, 19));
+});

@@ -1,4 +1,4 @@
-import { countBoxes, createDeck, createRound } from '@/domain/flashcards';
+import { countBoxes, createDeck, createRoundDeck } from '@/domain/flashcards';
 import { createDevice, launchStores, library } from '../support/device';
 import { completePractice } from '../support/storeActions';
 
@@ -41,17 +41,17 @@ describe('createDeck', () => {
   });
 });
 
-describe('createRound', () => {
+describe('createRoundDeck', () => {
   test('orders unmarked cards first, then the least recently marked', () => {
-    expect(createRound(1, DECK, MARKS, false).unlockedIds).toEqual(['c', 'b', 'a']);
+    expect(createRoundDeck(1, DECK, MARKS, false).unlockedIds).toEqual(['c', 'b', 'a']);
   });
 
   test('keeps the order of Wrong Answers', () => {
-    expect(createRound('wrong', DECK, MARKS, false).unlockedIds).toEqual(['a', 'b', 'c']);
+    expect(createRoundDeck('wrong', DECK, MARKS, false).unlockedIds).toEqual(['a', 'b', 'c']);
   });
 
   test('holds only learning cards when isLearningOnly is true', () => {
-    expect(createRound(1, DECK, MARKS, true)).toEqual({ unlockedIds: ['b'], lockedIds: [] });
+    expect(createRoundDeck(1, DECK, MARKS, true)).toEqual({ unlockedIds: ['b'], lockedIds: [] });
   });
 });
 

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { openMenuItem, pressControl, renderApp } from '../support/renderApp';
 
 test('a sign in the library opens its guidance', async () => {
@@ -26,4 +27,16 @@ test('Test day opens offline', async () => {
   await openMenuItem('Test day');
 
   expect(screen.getByText('Bring photo ID')).toBeOnTheScreen();
+});
+
+test('the note about a missing voice is shown above the sign’s sheet', async () => {
+  const app = await renderApp();
+  app.services.speech.voices = [];
+  await openMenuItem('Safety signs');
+  await pressControl('Wear ear protection');
+
+  await pressControl('Read aloud');
+
+  const sheet = within(screen.UNSAFE_getByType(Modal));
+  expect(sheet.getByText(/no voice for English/)).toBeOnTheScreen();
 });

@@ -134,7 +134,7 @@ function getTextsByStyle(isMatch) {
     .map(({ props }) => props.children);
 }
 
-export function getYellowTexts() {
+export function getHighlightedTexts() {
   return getTextsByStyle((style) => style.backgroundColor === LIGHT_COLORS.highlight);
 }
 

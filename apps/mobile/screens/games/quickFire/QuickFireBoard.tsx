@@ -12,7 +12,7 @@ import {
   showNextQuestion,
   type QuickFireRound,
 } from '@/domain/games/quickFire';
-import { getItemAt } from '@/domain/games/round';
+import { getItemAt } from '@/domain/collections';
 import { getAnswerText } from '@/domain/questionText';
 import { useTranslate } from '@/hooks/useTranslate';
 import { Feedback } from '../round/Feedback';

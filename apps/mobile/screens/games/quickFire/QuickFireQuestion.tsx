@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { MOTION_DURATION_MS, RADIUS, SPACING } from '@/constants/theme';
 import { getOptionOrder } from '@/domain/attempt';
 import type { QuickFireRound } from '@/domain/games/quickFire';
-import { getItemAt } from '@/domain/games/round';
+import { getItemAt } from '@/domain/collections';
 import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { useTranslate } from '@/hooks/useTranslate';
 import { GameBanner } from '../GameBanner';

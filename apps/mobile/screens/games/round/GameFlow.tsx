@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ScreenFrame } from '@/components/ui/Screen';
 import { useServices } from '@/contexts/AppContext';
-import type { Round, RoundOptions } from '@/domain/games/round';
+import type { BaseRound, RoundOptions } from '@/domain/games/round';
 import { useIsPremium } from '@/hooks/useIsPremium';
 import { useLibrary } from '@/hooks/useLibrary';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -15,7 +15,7 @@ import { useGameSession } from './useGameSession';
 const DEFAULT_OPTIONS: RoundOptions = { isUntimed: false, isDescribed: false };
 
 /** The lifecycle of every game: how-to, round, pause and summary. */
-export function GameFlow<GameRound extends Round>({
+export function GameFlow<GameRound extends BaseRound>({
   game,
 }: {
   game: GameDefinition<GameRound>;

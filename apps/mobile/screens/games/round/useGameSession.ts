@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices, useStores } from '@/contexts/AppContext';
-import { countAnswers, type Round } from '@/domain/games/round';
+import { countAnswers, type BaseRound } from '@/domain/games/round';
 import { playResultHaptic } from '@/services/feedback';
 import {
   createGameSessionStore,
@@ -14,7 +14,7 @@ import type { GameDefinition } from './gameDefinition';
 export const TIMER_INTERVAL_MS = 250;
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
-function playAnswerHaptic(previous: GameSession<Round>, next: GameSession<Round>): void {
+function playAnswerHaptic(previous: GameSession<BaseRound>, next: GameSession<BaseRound>): void {
   if (previous.phase !== 'playing' || next.phase === 'howTo') return;
   const { tally } = next.round;
   if (countAnswers(tally) > countAnswers(previous.round.tally)) {
@@ -23,7 +23,7 @@ function playAnswerHaptic(previous: GameSession<Round>, next: GameSession<Round>
 }
 
 /** Runs the timer. Pauses on going back, on losing focus and on leaving the foreground. */
-export function useGameSession<GameRound extends Round>({
+export function useGameSession<GameRound extends BaseRound>({
   id,
   advanceTimer,
 }: GameDefinition<GameRound>): GameSessionState<GameRound> {

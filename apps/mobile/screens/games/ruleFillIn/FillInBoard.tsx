@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
-import { getItemAt } from '@/domain/games/round';
+import { getItemAt } from '@/domain/collections';
 import {
   checkRule,
   FILL_IN_SCORING,

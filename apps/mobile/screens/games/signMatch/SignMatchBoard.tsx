@@ -6,7 +6,7 @@ import { Artwork } from '@/components/Artwork';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { MOTION_DURATION_MS, SPACING } from '@/constants/theme';
-import { getItemAt } from '@/domain/games/round';
+import { getItemAt } from '@/domain/collections';
 import { pairSign, SIGN_MATCH_SCORING, type SignMatchRound } from '@/domain/games/signMatch';
 import { useTranslate, type TranslateFunction } from '@/hooks/useTranslate';
 import { playTapHaptic } from '@/services/feedback';

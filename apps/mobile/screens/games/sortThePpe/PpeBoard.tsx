@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { getItemAt } from '@/domain/games/round';
+import { getItemAt } from '@/domain/collections';
 import {
   PPE_SCORING,
   showNextJob,

@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/Stack';
 import { GAME_COLORS } from '@/constants/gameColors';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
-import { getItemAt } from '@/domain/games/round';
+import { getItemAt } from '@/domain/collections';
 import {
   answerStatement,
   showNextStatement,

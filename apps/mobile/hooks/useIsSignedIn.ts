@@ -1,4 +1,4 @@
-import { useStoreState } from '@/hooks/useStoreState';
+import { useStoreState } from './useStoreState';
 
 export function useIsSignedIn(): boolean {
   return useStoreState('account', (state) => state.email !== null);

@@ -1,11 +1,6 @@
-import { GlyphSet, type GlyphName } from '@/constants/glyphSet';
+import type { GlyphName } from '@/constants/glyphSet';
+import { createGlyphIcon } from './createGlyphIcon';
 import type { IconComponent } from './ui/Icon';
-
-export function createGlyphIcon(name: GlyphName): IconComponent {
-  return function GlyphIcon(props) {
-    return <GlyphSet name={name} {...props} />;
-  };
-}
 
 /** In topic id order, from 1. */
 const TOPIC_GLYPHS: GlyphName[] = [
