@@ -6,19 +6,13 @@ import {
   openApp,
   openMenuItem,
   setDevSettings,
+  setStoreState,
   tapControl,
 } from '../support/app';
 import { captureScreen } from '../support/capture';
+import { DAY_MS } from '../support/time';
 
-const DAY_MS = 86_400_000;
 const BUY_LIFETIME = 'Continue · £14.99 once';
-
-function setStoreState(page, storeName, state) {
-  return page.evaluate(
-    (change) => globalThis.devControls.stores[change.storeName].setState(change.state),
-    { storeName, state },
-  );
-}
 
 test('paywall steps', async ({ page }) => {
   await openApp(page);
@@ -64,6 +58,35 @@ test('paywall without prices', async ({ page }) => {
   await captureScreen(page, 'paywall-offline');
 });
 
+test('paywall while prices load', async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() => {
+    globalThis.devControls.services.billing.getPlans = () => new Promise(() => {});
+  });
+  await openPaywall(page);
+  await captureScreen(page, 'paywall-loading');
+});
+
+test('subscriber without prices', async ({ page }) => {
+  await openApp(page, { plan: 'monthly' });
+  await openAccount(page);
+  await setDevSettings(page, { isOffline: true });
+  await tapControl(page, /^Switch to lifetime/);
+  await captureScreen(page, 'paywall-subscriber-offline');
+});
+
+test('lifetime account', async ({ page }) => {
+  await openApp(page, { plan: 'lifetime' });
+  await openAccount(page);
+  await captureScreen(page, 'account-lifetime');
+});
+
+test('expired account', async ({ page }) => {
+  await openApp(page, { plan: 'expired' });
+  await openAccount(page);
+  await captureScreen(page, 'account-expired');
+});
+
 test('free account', async ({ page }) => {
   await openApp(page);
   await openAccount(page);
@@ -75,8 +98,7 @@ test('free account', async ({ page }) => {
 test('subscriber', async ({ page }) => {
   await openApp(page, { plan: 'monthly' });
   await openMenuItem(page, 'Settings');
-  await page.getByRole('button', { name: /^Restore purchases/ }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'account-settings-rows');
+  await captureScreen(page, 'account-settings-rows', { anchorText: /^Account$/ });
   await tapControl(page, /^Monthly Premium,/);
   await captureScreen(page, 'account-renewing');
   await tapControl(page, /^Switch to lifetime/);

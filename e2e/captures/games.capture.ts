@@ -1,7 +1,6 @@
-import path from 'node:path';
 import { test } from '@playwright/test';
-import { openApp, tapControl, TWO_WEEK_HISTORY } from '../support/app';
-import { captureScreen } from '../support/capture';
+import { expectText, moveClock, openApp, tapControl, TWO_WEEK_HISTORY } from '../support/app';
+import { captureScreen, saveScreenshot } from '../support/capture';
 import {
   answerQuickFire,
   dragFirstKitItem,
@@ -11,9 +10,11 @@ import {
   openGame,
   openGames,
   pairFirstSign,
+  startGame,
   swipeStatement,
   tapScene,
 } from '../support/games';
+import { MINUTE_MS } from '../support/time';
 
 test.beforeEach(async ({ page }) => {
   await openApp(page, { history: TWO_WEEK_HISTORY });
@@ -21,8 +22,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('Sign Match and the hub', async ({ page }) => {
-  await openGame(page, 'Sign Match');
-  await tapControl(page, 'Start');
+  await startGame(page, 'Sign Match');
   for (const isCorrect of [true, true, false]) await pairFirstSign(page, isCorrect);
   await captureScreen(page, 'game-sign-match');
   for (let index = 0; index < 13; index++) await pairFirstSign(page);
@@ -44,8 +44,7 @@ test('True/False Sprint', async ({ page }) => {
 });
 
 test('Hazard Spot', async ({ page }) => {
-  await openGame(page, 'Hazard Spot');
-  await tapControl(page, 'Start');
+  await startGame(page, 'Hazard Spot');
   const scene = await getShownScene(page);
   for (const point of [{ x: 345, y: 15 }, ...scene.hazards.slice(0, 2)]) {
     await tapScene(page, scene, point);
@@ -63,13 +62,12 @@ test('Hazard Spot', async ({ page }) => {
 
 test('every Hazard Spot scene at 320 pt', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await openGame(page, 'Hazard Spot');
-  await tapControl(page, 'Start');
+  await startGame(page, 'Hazard Spot');
   const remainingIds = new Set(games.scenes.map(({ id }) => id));
   while (remainingIds.size > 0) {
     const { id } = await getShownScene(page);
     if (remainingIds.delete(id)) {
-      await page.screenshot({ path: path.join(import.meta.dirname, `../screenshots/${id}.png`) });
+      await saveScreenshot(page, id);
     }
     await tapControl(page, 'Pause');
     await tapControl(page, 'Restart');
@@ -88,8 +86,7 @@ test('Sort the PPE', async ({ page }) => {
 });
 
 test('Rule Fill-in', async ({ page }) => {
-  await openGame(page, 'Rule Fill-in');
-  await tapControl(page, 'Start');
+  await startGame(page, 'Rule Fill-in');
   const { answers, distractors } = await getShownRule(page);
   await tapControl(page, answers[0]);
   await captureScreen(page, 'game-fill-in');
@@ -99,11 +96,35 @@ test('Rule Fill-in', async ({ page }) => {
 });
 
 test('Quick Fire', async ({ page }) => {
-  await openGame(page, 'Quick Fire');
-  await tapControl(page, 'Start');
+  await startGame(page, 'Quick Fire');
   await answerQuickFire(page);
   await answerQuickFire(page, false);
   await captureScreen(page, 'game-quick-fire-wrong');
   await tapControl(page, 'Next question');
   await captureScreen(page, 'game-quick-fire');
+});
+
+test('a Quick Fire question that times out', async ({ page }) => {
+  await startGame(page, 'Quick Fire');
+  await moveClock(page, MINUTE_MS);
+  await expectText(page, /^Out of time/);
+  await captureScreen(page, 'game-quick-fire-timeout');
+});
+
+test('a round with no answer', async ({ page }) => {
+  await startGame(page, 'True/False Sprint');
+  await moveClock(page, MINUTE_MS);
+  await expectText(page, /^Time ran out/);
+  await captureScreen(page, 'game-summary-no-answers');
+});
+
+test('a faultless round', async ({ page }) => {
+  await startGame(page, 'Rule Fill-in');
+  for (let index = 0; index < 6; index++) {
+    for (const answer of (await getShownRule(page)).answers) await tapControl(page, answer);
+    await tapControl(page, 'Check');
+    if (index === 0) await captureScreen(page, 'game-fill-in-right');
+    await tapControl(page, /^(Next rule|See results)$/);
+  }
+  await captureScreen(page, 'game-summary-faultless');
 });

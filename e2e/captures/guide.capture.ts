@@ -1,8 +1,19 @@
 import { test } from '@playwright/test';
-import { chooseAnswer, openApp, openTab, tapControl } from '../support/app';
+import {
+  chooseAnswer,
+  expectText,
+  openApp,
+  openTab,
+  setEntitlement,
+  startMock,
+  startPractice,
+  tapControl,
+} from '../support/app';
 import { captureScreen } from '../support/capture';
 import { selectWords } from '../support/reader';
+import { suppressTimers } from '../support/time';
 
+const TOAST_TIMEOUT_MS = 4000;
 const ROMANIAN = { settings: { languageCode: 'ro' } };
 
 test('reading, listening and highlighting', async ({ page }) => {
@@ -20,10 +31,8 @@ test('reading, listening and highlighting', async ({ page }) => {
   await tapControl(page, 'Next sentence');
   await captureScreen(page, 'chapter-listening');
   await tapControl(page, 'Pause');
-  await page.getByText('Key points').evaluate((element) => element.scrollIntoView());
-  await captureScreen(page, 'chapter-key-points');
-  await page.getByRole('button', { name: 'Practise this topic' }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'chapter-end');
+  await captureScreen(page, 'chapter-key-points', { anchorText: 'Key points' });
+  await captureScreen(page, 'chapter-end', { anchorText: 'Next chapter' });
   await tapControl(page, 'Back');
   await captureScreen(page, 'guide-read');
 });
@@ -40,7 +49,7 @@ test('premium ends', async ({ page }) => {
     }
   });
   await tapControl(page, /^Ladders and stepladders/);
-  await page.evaluate(() => globalThis.devControls.setEntitlement('expired'));
+  await setEntitlement(page, 'expired');
   await captureScreen(page, 'chapter-locked');
   await tapControl(page, 'Back');
   await tapControl(page, 'Highlights, 3 saved');
@@ -60,6 +69,16 @@ test('every free chapter read', async ({ page }) => {
   await captureScreen(page, 'guide-free-finished');
 });
 
+test('every chapter read', async ({ page }) => {
+  await openApp(page, { plan: 'lifetime' });
+  await page.evaluate(() => {
+    const { guide, content } = globalThis.devControls.stores;
+    for (const { id } of content.getState().library.chapterSummaries) guide.getState().markRead(id);
+  });
+  await openTab(page, 'Guide');
+  await captureScreen(page, 'guide-finished');
+});
+
 test('no voice', async ({ page }) => {
   await openApp(page, ROMANIAN);
   await page.evaluate(() => {
@@ -72,9 +91,7 @@ test('no voice', async ({ page }) => {
 
 test('read aloud', async ({ page }) => {
   await openApp(page);
-  await openTab(page, 'Practice');
-  await tapControl(page, /^Working at Height/);
-  await tapControl(page, 'Start 10 questions');
+  await startPractice(page, 'Working at Height');
   await tapControl(page, 'Read question aloud');
   await captureScreen(page, 'read-aloud-question');
   await chooseAnswer(page, 'practice', false);
@@ -83,8 +100,37 @@ test('read aloud', async ({ page }) => {
 
 test('a mock in a study language', async ({ page }) => {
   await openApp(page, ROMANIAN);
-  await openTab(page, 'Mocks');
-  await tapControl(page, /^Mock exam 1,/);
-  await tapControl(page, 'Start exam');
+  await startMock(page, 1);
   await captureScreen(page, 'read-aloud-mock');
+});
+
+test('a chapter that an update removes', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Guide');
+  await tapControl(page, 'Start reading');
+  await selectWords(page, 'Falls kill more', 'minimum');
+  await page.evaluate(() => {
+    const { content } = globalThis.devControls.stores;
+    const { library } = content.getState();
+    content.setState({
+      library: { ...library, chapterSummaries: library.chapterSummaries.slice(1) },
+    });
+  });
+  await captureScreen(page, 'chapter-removed');
+  await tapControl(page, 'Open the study guide');
+  await tapControl(page, 'Highlights, 1 saved');
+  await captureScreen(page, 'highlights-removed-chapter');
+});
+
+test('the highlight limit', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Guide');
+  await tapControl(page, 'Start reading');
+  await page.evaluate(() =>
+    globalThis.devControls.stores.highlights.setState({ add: () => false }),
+  );
+  await suppressTimers(page, TOAST_TIMEOUT_MS);
+  await selectWords(page, 'Falls kill more', 'minimum');
+  await expectText(page, /^Your highlights are full/);
+  await captureScreen(page, 'highlights-full');
 });

@@ -1,12 +1,18 @@
 import { test } from '@playwright/test';
-import { moveClock, openApp, setDevSettings, tapControl, TWO_WEEK_HISTORY } from '../support/app';
+import {
+  chooseAnswer,
+  moveClock,
+  openApp,
+  openTab,
+  setDevSettings,
+  setStoreState,
+  startMock,
+  startPractice,
+  tapControl,
+  TWO_WEEK_HISTORY,
+} from '../support/app';
 import { captureScreen } from '../support/capture';
-
-const DAY_MS = 86_400_000;
-
-function getDateAfter(dayCount) {
-  return new Date(Date.now() + dayCount * DAY_MS).toISOString().slice(0, 10);
-}
+import { DAY_MS, getDateAfter } from '../support/time';
 
 test('first launch', async ({ page }) => {
   await openApp(page, { settings: { hasCompletedOnboarding: false } });
@@ -16,6 +22,7 @@ test('first launch', async ({ page }) => {
   await tapControl(page, 'Save');
   await tapControl(page, 'Start revising');
   await captureScreen(page, 'home-new');
+  await captureScreen(page, 'home-tiles', { anchorText: /^Revise$/ });
   await tapControl(page, 'Menu');
   await captureScreen(page, 'home-menu');
 });
@@ -32,6 +39,18 @@ test('home with a history', async ({ page }) => {
   await captureScreen(page, 'home-past-date-offline');
 });
 
+test('home with unfinished attempts', async ({ page }) => {
+  await openApp(page);
+  await startPractice(page, 'Working at Height');
+  await chooseAnswer(page, 'practice', true);
+  await tapControl(page, 'Close');
+  await startMock(page, 1);
+  await tapControl(page, 'Close');
+  await tapControl(page, 'Leave and come back');
+  await openTab(page, 'Home');
+  await captureScreen(page, 'home-resume');
+});
+
 test('storage full', async ({ page }) => {
   await openApp(page, { devSettings: { isStorageFull: true } });
   await captureScreen(page, 'home-storage-full');
@@ -39,6 +58,14 @@ test('storage full', async ({ page }) => {
 
 test('error screen', async ({ page }) => {
   await openApp(page);
-  await page.evaluate(() => globalThis.devControls.stores.status.setState({ loadState: 'failed' }));
+  await setStoreState(page, 'status', { loadState: 'failed' });
   await captureScreen(page, 'error');
+});
+
+test('an unreadable stored value', async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() => localStorage.setItem('progress1/flags', 'garbled'));
+  await page.reload();
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'home-unreadable-value');
 });

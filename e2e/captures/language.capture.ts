@@ -1,17 +1,13 @@
 import { buildPacks } from '@hardhat-ready/content/tools';
 import { expectText, openApp, setDevSettings, tapControl, waitForLaunch } from '../support/app';
 import { captureScreen } from '../support/capture';
-import { publishToStack, returnToForeground } from '../support/packs';
+import { openLanguageScreen, publishToStack, returnToForeground } from '../support/packs';
 import { test } from '../support/serverStack';
 
 const ROMANIAN_PACK = buildPacks().find(({ code }) => code === 'ro');
 
 test('study language', async ({ page, stack }) => {
-  await openApp(page, {
-    settings: { hasCompletedOnboarding: false },
-    devSettings: { serverUrl: stack.url },
-  });
-  await tapControl(page, /^Study language/);
+  await openLanguageScreen(page, stack);
   await captureScreen(page, 'language-list');
 
   await tapControl(page, /^Polski/, 'radio');
@@ -52,6 +48,5 @@ test('developer menu download faults', async ({ page, stack }) => {
   await openApp(page, { devSettings: { serverUrl: stack.url, isMenuButtonHidden: false } });
   await tapControl(page, 'Developer menu');
   await tapControl(page, 'Stall', 'radio');
-  await page.getByRole('button', { name: 'Check for content updates' }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'developer-download-faults');
+  await captureScreen(page, 'developer-download-faults', { anchorText: 'Download fault' });
 });

@@ -4,12 +4,13 @@ import {
   moveClock,
   openApp,
   openTab,
+  startMock,
+  submitMock,
   tapControl,
   TWO_WEEK_HISTORY,
 } from '../support/app';
 import { captureScreen } from '../support/capture';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '../support/time';
 
 test('a passed mock', async ({ page }) => {
   await openApp(page, { history: TWO_WEEK_HISTORY, plan: 'lifetime' });
@@ -36,9 +37,7 @@ test('a passed mock', async ({ page }) => {
 
 test('an interrupted mock that expires', async ({ page }) => {
   await openApp(page);
-  await openTab(page, 'Mocks');
-  await tapControl(page, /^Mock exam 1,/);
-  await tapControl(page, 'Start exam');
+  await startMock(page, 1);
   await fillMock(page, 30, 36);
   await moveClock(page, 41 * MINUTE_MS);
   await tapControl(page, 'Close');
@@ -50,6 +49,7 @@ test('an interrupted mock that expires', async ({ page }) => {
   await tapControl(page, 'Resume');
   await moveClock(page, 5 * MINUTE_MS);
   await captureScreen(page, 'mock-result-expired');
+  await captureScreen(page, 'mock-result-topics', { anchorText: 'By topic, weakest first' });
 });
 
 test('the review of a premium mock on the free plan', async ({ page }) => {
@@ -60,4 +60,41 @@ test('the review of a premium mock on the free plan', async ({ page }) => {
   while (!(await page.getByText('This answer is locked').isVisible()))
     await tapControl(page, 'Next');
   await captureScreen(page, 'mock-review-locked');
+});
+
+test('the review of a faultless mock', async ({ page }) => {
+  await openApp(page);
+  await startMock(page, 1);
+  await fillMock(page, 50);
+  await submitMock(page);
+  await tapControl(page, 'Review answers');
+  await tapControl(page, 'Wrong only · 0', 'radio');
+  await captureScreen(page, 'mock-review-no-wrong');
+});
+
+test('the review of an unanswered mock', async ({ page }) => {
+  await openApp(page);
+  await startMock(page, 1);
+  await submitMock(page);
+  await captureScreen(page, 'mock-result-zero');
+  await tapControl(page, 'Review answers');
+  await captureScreen(page, 'mock-review-unanswered');
+});
+
+test('the review of a question whose answer was corrected', async ({ page }) => {
+  await openApp(page);
+  await startMock(page, 1);
+  await fillMock(page, 50);
+  await submitMock(page);
+  await page.evaluate(() => {
+    const { content } = globalThis.devControls.stores;
+    const { library } = content.getState();
+    function getQuestion(questionId) {
+      const question = library.getQuestion(questionId);
+      return { ...question, correctIndex: (question.correctIndex + 1) % question.options.length };
+    }
+    content.setState({ library: { ...library, getQuestion } });
+  });
+  await tapControl(page, 'Review answers');
+  await captureScreen(page, 'mock-review-corrected');
 });

@@ -1,8 +1,7 @@
 import { test } from '@playwright/test';
 import { moveClock, openApp, openTab, tapControl } from '../support/app';
 import { captureScreen } from '../support/capture';
-
-const DAY_MS = 86_400_000;
+import { DAY_MS, getDateAfter } from '../support/time';
 
 /** Answers 20 questions in each of the first `topicCount` topics, through the practice store. */
 function practiseTopics(page, topicCount, correctCount) {
@@ -47,7 +46,7 @@ test('free user with the plan done', async ({ page }) => {
 });
 
 test('not ready, with a mock due', async ({ page }) => {
-  const testDate = new Date(Date.now() + 13 * DAY_MS).toISOString().slice(0, 10);
+  const testDate = getDateAfter(13);
   await openApp(page, { plan: 'lifetime', settings: { testDate } });
   await practiseTopics(page, 21, 18);
   await moveClock(page, DAY_MS);
@@ -58,7 +57,7 @@ test('not ready, with a mock due', async ({ page }) => {
 });
 
 test('ready on test day', async ({ page }) => {
-  const testDate = new Date(Date.now() + DAY_MS).toISOString().slice(0, 10);
+  const testDate = getDateAfter(1);
   await openApp(page, { plan: 'lifetime', settings: { testDate } });
   await practiseTopics(page, 21, 21);
   await moveClock(page, DAY_MS);

@@ -1,5 +1,13 @@
 import { test } from '@playwright/test';
-import { chooseAnswer, openApp, openTab, tapControl, TWO_WEEK_HISTORY } from '../support/app';
+import {
+  chooseAnswer,
+  openApp,
+  openTab,
+  setEntitlement,
+  startPractice,
+  tapControl,
+  TWO_WEEK_HISTORY,
+} from '../support/app';
 import { captureScreen } from '../support/capture';
 
 test('empty lists', async ({ page }) => {
@@ -30,4 +38,31 @@ test('a practice set', async ({ page }) => {
   await tapControl(page, 'Done');
   await tapControl(page, 'Flagged · 2', 'radio');
   await captureScreen(page, 'flagged-list');
+});
+
+test('a low practice score', async ({ page }) => {
+  await openApp(page);
+  await startPractice(page, 'Manual Handling');
+  for (let index = 0; index < 10; index++) {
+    await chooseAnswer(page, 'practice', index < 4);
+    await tapControl(page, index < 9 ? 'Next' : 'See result');
+  }
+  await captureScreen(page, 'practice-result-low');
+  await tapControl(page, 'Done');
+  await tapControl(page, 'Weak areas · 1', 'radio');
+  await captureScreen(page, 'topics-weak-areas');
+});
+
+test('a premium topic after premium ends', async ({ page }) => {
+  await openApp(page, { plan: 'monthly' });
+  await startPractice(page, 'Behavioural');
+  await tapControl(page, 'Flag question');
+  await captureScreen(page, 'practice-case-study');
+  await tapControl(page, 'Close');
+  await tapControl(page, /^PPE/);
+  await setEntitlement(page, 'expired');
+  await captureScreen(page, 'practice-setup-locked');
+  await tapControl(page, 'Back');
+  await tapControl(page, 'Flagged · 1', 'radio');
+  await captureScreen(page, 'flagged-locked');
 });

@@ -1,6 +1,16 @@
-import { expectText, fillMock, openApp, openMenuItem, openTab, tapControl } from '../support/app';
+import {
+  expectText,
+  fillMock,
+  openApp,
+  openMenuItem,
+  openTab,
+  startMock,
+  startPractice,
+  submitMock,
+  tapControl,
+} from '../support/app';
 import { captureScreen } from '../support/capture';
-import { openGame, openGames } from '../support/games';
+import { openGames, startGame } from '../support/games';
 import { test } from '../support/serverStack';
 
 const GAME_CAPTURES = {
@@ -23,9 +33,7 @@ test.beforeEach(async ({ page, stack }) => {
 });
 
 test('practice and the guide', async ({ page }) => {
-  await openTab(page, 'Practice');
-  await tapControl(page, /^Hazardous Substances/);
-  await tapControl(page, 'Start 10 questions');
+  await startPractice(page, 'Hazardous Substances');
   await captureScreen(page, 'romanian-question');
   await page.getByRole('radio').last().click();
   await captureScreen(page, 'romanian-explanation');
@@ -37,14 +45,12 @@ test('practice and the guide', async ({ page }) => {
 });
 
 test('a mock and its review', async ({ page }) => {
-  await openTab(page, 'Mocks');
-  await tapControl(page, /^Mock exam 2,/);
-  await tapControl(page, 'Start exam');
+  await startMock(page, 2);
   await tapControl(page, 'Show translation');
   await captureScreen(page, 'romanian-mock');
   await fillMock(page, 44);
-  for (const name of [/^All questions/, 'Submit exam', 'Submit now', 'Review answers'])
-    await tapControl(page, name);
+  await submitMock(page);
+  await tapControl(page, 'Review answers');
   await tapControl(page, 'Wrong only · 6', 'radio');
   await captureScreen(page, 'romanian-review');
 });
@@ -63,8 +69,7 @@ test('games', async ({ page }) => {
   for (const [captureName, title] of Object.entries(GAME_CAPTURES)) {
     await page.reload();
     await openGames(page);
-    await openGame(page, title);
-    await tapControl(page, 'Start');
+    await startGame(page, title);
     await captureScreen(page, captureName);
   }
 });

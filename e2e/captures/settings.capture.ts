@@ -17,7 +17,7 @@ async function importFile(page, file) {
 test('settings', async ({ page }) => {
   await openApp(page, { history: TWO_WEEK_HISTORY });
   await openMenuItem(page, 'Settings');
-  await page.getByRole('switch', { name: 'Daily reminder' }).click();
+  await tapControl(page, 'Daily reminder', 'switch');
   await captureScreen(page, 'settings');
   await tapControl(page, /^Reset progress/);
   await captureScreen(page, 'settings-reset');
@@ -30,9 +30,35 @@ test('settings', async ({ page }) => {
   await captureScreen(page, 'settings-import');
   await tapControl(page, 'Replace my progress');
   await importFile(page, { name: 'hours.csv', mimeType: 'text/csv', buffer: Buffer.from('a,b') });
-  await captureScreen(page, 'settings-import-failed');
+  await captureScreen(page, 'settings-import-failed', { anchorText: 'Import progress' });
   await tapControl(page, /^About/);
   await captureScreen(page, 'about');
+});
+
+test('the reminder time', async ({ page }) => {
+  await openApp(page, { settings: { isReminderOn: true } });
+  await openMenuItem(page, 'Settings');
+  await tapControl(page, /^Remind me at/);
+  await captureScreen(page, 'settings-reminder-time');
+});
+
+test('a reminder without permission', async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() => {
+    globalThis.devControls.services.reminders.isAllowed = false;
+  });
+  await openMenuItem(page, 'Settings');
+  await tapControl(page, 'Daily reminder', 'switch');
+  await captureScreen(page, 'settings-reminder-blocked', { anchorText: 'Daily reminder' });
+});
+
+test('a reset with the storage full', async ({ page }) => {
+  await openApp(page);
+  await openMenuItem(page, 'Settings');
+  await setDevSettings(page, { isStorageFull: true });
+  await tapControl(page, /^Reset progress/);
+  await tapControl(page, 'Reset everything');
+  await captureScreen(page, 'settings-reset-failed');
 });
 
 test('official sources', async ({ page }) => {

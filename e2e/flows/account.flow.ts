@@ -1,6 +1,7 @@
 import { TEST_LOGIN } from '@hardhat-ready/api-contract/dev';
 import { expect } from '@playwright/test';
 import {
+  fillLogin,
   openAccount,
   openAppOnServer,
   openPaywall,
@@ -96,8 +97,7 @@ test('deletes the account, so that its login is refused', async ({ page, stack }
   await tapControl(page, 'Yes, delete it');
 
   const popup = await openServerPage(page, 'Sign in or create account');
-  await popup.getByLabel('Email').fill(TEST_LOGIN.email);
-  await popup.getByLabel('Password', { exact: true }).fill(TEST_LOGIN.password);
+  await fillLogin(popup, TEST_LOGIN);
   await popup.getByRole('button', { name: 'Sign in' }).click();
   await expectText(popup, /^That email and password don’t match/);
 });

@@ -1,6 +1,13 @@
 import { expect, test } from '@playwright/test';
 import { expectAccessible } from '../support/accessibility';
-import { chooseAnswer, expectText, openApp, openTab, tapControl } from '../support/app';
+import {
+  chooseAnswer,
+  expectText,
+  openApp,
+  startMock,
+  startPractice,
+  tapControl,
+} from '../support/app';
 
 test('goes from onboarding through practice to a mock result that survives a restart', async ({
   page,
@@ -13,9 +20,7 @@ test('goes from onboarding through practice to a mock result that survives a res
   await tapControl(page, 'Start revising');
   await expectAccessible(page, 'Home');
 
-  await openTab(page, 'Practice');
-  await tapControl(page, /^Working at Height/);
-  await tapControl(page, 'Start 10 questions');
+  await startPractice(page, 'Working at Height');
   for (let index = 0; index < 10; index++) {
     const question = await chooseAnswer(page, 'practice', index < 8);
     await expectText(page, question.explanation);
@@ -24,9 +29,7 @@ test('goes from onboarding through practice to a mock result that survives a res
   await expectAccessible(page, 'Practice result');
   await tapControl(page, 'Done');
 
-  await openTab(page, 'Mocks');
-  await tapControl(page, /^Mock exam 1,/);
-  await tapControl(page, 'Start exam');
+  await startMock(page, 1);
   await expectAccessible(page, 'Mock run');
   for (let index = 0; index < 50; index++) {
     await chooseAnswer(page, 'mock', index < 46);

@@ -1,26 +1,20 @@
 import { expect, test } from '@playwright/test';
-import { openApp, tapControl } from '../support/app';
+import { moveClock, openApp, tapControl } from '../support/app';
 import {
   answerQuickFire,
   dragFirstKitItem,
   getShownRule,
   getShownScene,
-  openGame,
   openGames,
   pairFirstSign,
+  startGame,
   swipeStatement,
   tapScene,
 } from '../support/games';
+import { MINUTE_MS } from '../support/time';
 
 // Layout animations run only with motion on, and the games rely on them more than other screens.
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
-
-async function startGame(page, title) {
-  await openApp(page);
-  await openGames(page);
-  await openGame(page, title);
-  await tapControl(page, 'Start');
-}
 
 async function repeatAction(count, action) {
   for (let index = 0; index < count; index++) await action();
@@ -29,6 +23,11 @@ async function repeatAction(count, action) {
 async function expectScore(page, score) {
   await expect(page.getByRole('heading', { name: `${score} points` })).toBeVisible();
 }
+
+test.beforeEach(async ({ page }) => {
+  await openApp(page);
+  await openGames(page);
+});
 
 test('Sign Match scores 540 for 15 pairs with no miss', async ({ page }) => {
   await startGame(page, 'Sign Match');
@@ -39,7 +38,7 @@ test('Sign Match scores 540 for 15 pairs with no miss', async ({ page }) => {
 test('True/False Sprint scores 50 for 4 right swipes when time runs out', async ({ page }) => {
   await startGame(page, 'True/False Sprint');
   await repeatAction(4, () => swipeStatement(page));
-  await page.evaluate(() => globalThis.devControls.moveClock(60_000));
+  await moveClock(page, MINUTE_MS);
   await expectScore(page, 50);
 });
 

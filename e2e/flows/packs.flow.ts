@@ -1,7 +1,7 @@
 import { buildPacks } from '@hardhat-ready/content/tools';
 import { expect } from '@playwright/test';
-import { expectText, openApp, openTab, tapControl, waitForLaunch } from '../support/app';
-import { publishToStack, returnToForeground } from '../support/packs';
+import { expectText, openApp, startPractice, tapControl, waitForLaunch } from '../support/app';
+import { openLanguageScreen, publishToStack, returnToForeground } from '../support/packs';
 import { test } from '../support/serverStack';
 
 const [QUESTION_PACK] = buildPacks();
@@ -24,19 +24,9 @@ function createCorrectedPack(questionId) {
   return { ...QUESTION_PACK, version, questions };
 }
 
-async function openLanguageScreen(page, stack) {
-  await openApp(page, {
-    settings: { hasCompletedOnboarding: false },
-    devSettings: { serverUrl: stack.url },
-  });
-  await tapControl(page, /^Study language/);
-}
-
 test('publishing a corrected question changes it in a running app', async ({ page, stack }) => {
   await openApp(page, { devSettings: { serverUrl: stack.url } });
-  await openTab(page, 'Practice');
-  await tapControl(page, /^Working at Height/);
-  await tapControl(page, 'Start 10 questions');
+  await startPractice(page, 'Working at Height');
   const questionId = await getShownQuestionId(page);
   await tapControl(page, 'Close');
 

@@ -17,9 +17,13 @@ export async function returnToApp(popup, name, role = 'button') {
   await expect.poll(() => popup.isClosed(), { timeout: 60_000 }).toBe(true);
 }
 
-export async function submitLogin(popup, { email, password }, buttonName = 'Sign in') {
+export async function fillLogin(popup, { email, password }) {
   await popup.getByLabel('Email').fill(email);
   await popup.getByLabel('Password', { exact: true }).fill(password);
+}
+
+export async function submitLogin(popup, login, buttonName = 'Sign in') {
+  await fillLogin(popup, login);
   await returnToApp(popup, buttonName);
 }
 

@@ -23,10 +23,12 @@ export async function openApp(page, { plan, history, settings, devSettings } = {
   await waitForLaunch(page);
   await page.evaluate(
     async (options) => {
-      const { stores, setEntitlement, loadSampleHistory } = globalThis.devControls;
-      if (options.plan) await setEntitlement(options.plan);
-      if (options.history) await loadSampleHistory(options.history);
-      stores.settings.getState().update({ hasCompletedOnboarding: true, ...options.settings });
+      const controls = globalThis.devControls;
+      if (options.plan) await controls.setEntitlement(options.plan);
+      if (options.history) await controls.loadSampleHistory(options.history);
+      controls.stores.settings
+        .getState()
+        .update({ hasCompletedOnboarding: true, ...options.settings });
     },
     { plan, history, settings },
   );
@@ -34,6 +36,17 @@ export async function openApp(page, { plan, history, settings, devSettings } = {
 
 export function setDevSettings(page, changes) {
   return page.evaluate((state) => globalThis.devControls.devSettings.setState(state), changes);
+}
+
+export function setStoreState(page, storeName, state) {
+  return page.evaluate(
+    (change) => globalThis.devControls.stores[change.storeName].setState(change.state),
+    { storeName, state },
+  );
+}
+
+export function setEntitlement(page, plan) {
+  return page.evaluate((planId) => globalThis.devControls.setEntitlement(planId), plan);
 }
 
 export function moveClock(page, offsetMs) {
@@ -54,17 +67,42 @@ export async function openMenuItem(page, name) {
   await tapControl(page, name, 'link');
 }
 
-export async function expectText(page, text) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+/** Screens lower in the stack stay in the DOM, hidden. */
+function locateVisibleText(page, text) {
+  return page.getByText(text).filter({ visible: true }).first();
 }
 
-/** Taps a right or wrong option of the English question on screen. `mode` is a store's name. */
-export async function chooseAnswer(page, mode, isCorrect) {
-  const question = await page.evaluate((storeName) => {
+export async function expectText(page, text) {
+  await expect(locateVisibleText(page, text)).toBeVisible();
+}
+
+export function scrollToText(page, text) {
+  return locateVisibleText(page, text).evaluate((element) => element.scrollIntoView());
+}
+
+export async function startPractice(page, topicName) {
+  await openTab(page, 'Practice');
+  await tapControl(page, new RegExp(`^${topicName}`));
+  await tapControl(page, /^Start \d+ questions$/);
+}
+
+export async function startMock(page, mockNumber) {
+  await openTab(page, 'Mocks');
+  await tapControl(page, new RegExp(`^Mock exam ${mockNumber},`));
+  await tapControl(page, 'Start exam');
+}
+
+export async function submitMock(page) {
+  for (const name of [/^All questions/, 'Submit exam', 'Submit now']) await tapControl(page, name);
+}
+
+/** Taps a right or wrong option of the English question on screen. */
+export async function chooseAnswer(page, storeName, isCorrect) {
+  const question = await page.evaluate((name) => {
     const { stores } = globalThis.devControls;
-    const { attempt, questionIndex } = stores[storeName].getState().session;
+    const { attempt, questionIndex } = stores[name].getState().session;
     return stores.content.getState().library.getQuestion(attempt.answers[questionIndex].questionId);
-  }, mode);
+  }, storeName);
   const optionIndex = (question.correctIndex + (isCorrect ? 0 : 1)) % question.options.length;
   await tapControl(page, question.options[optionIndex], 'radio');
   return question;

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { expectAccessible } from './accessibility';
-import { setDevSettings } from './app';
+import { scrollToText, setDevSettings } from './app';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../screenshots');
 const REGULAR_SIZE = { width: 390, height: 844 };
@@ -13,6 +13,7 @@ const VARIANTS = [
   { suffix: 'large-text', colorScheme: 'dark', size: REGULAR_SIZE, fontScale: 2 },
   { suffix: 'small-large-text', colorScheme: 'light', size: SMALL_SIZE, fontScale: 2 },
 ];
+const AUDITED_SUFFIXES = ['light', 'dark'];
 
 /** Runs in the page. The browser has no font scale, so this scales text as a phone would. */
 function scaleText(fontScale) {
@@ -53,13 +54,21 @@ async function applyVariant(page, { colorScheme, size, fontScale }) {
   await page.evaluate(scaleText, fontScale);
 }
 
-/** Saves the current screen in every variant, and runs axe on it in both themes. */
-export async function captureScreen(page, name) {
+export function saveScreenshot(page, name) {
+  return page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
+}
+
+/**
+ * Saves the current screen in every variant, and runs axe on it in both themes. `anchorText` is
+ * scrolled to the top in each variant, since the layouts differ in height.
+ */
+export async function captureScreen(page, name, { anchorText } = {}) {
   for (const variant of VARIANTS) {
+    const variantName = `${name}.${variant.suffix}`;
     await applyVariant(page, variant);
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.${variant.suffix}.png`) });
-    if (variant.suffix === variant.colorScheme)
-      await expectAccessible(page, `${name}.${variant.suffix}`);
+    if (anchorText) await scrollToText(page, anchorText);
+    await saveScreenshot(page, variantName);
+    if (AUDITED_SUFFIXES.includes(variant.suffix)) await expectAccessible(page, variantName);
   }
   await applyVariant(page, VARIANTS[0]);
 }

@@ -13,6 +13,12 @@ export function openGame(page, title) {
   return tapControl(page, new RegExp(`^${title}, `));
 }
 
+/** Starts a round from the games hub. */
+export async function startGame(page, title) {
+  await openGame(page, title);
+  await tapControl(page, 'Start');
+}
+
 function getLabels(locator) {
   return locator.evaluateAll((elements) => elements.map((element) => element.ariaLabel));
 }

@@ -1,4 +1,5 @@
 import { publishPack } from '@hardhat-ready/content/tools';
+import { openApp, tapControl } from './app';
 
 /** Uploads `pack` as `npm run publish:pack` does. */
 export function publishToStack(stack, pack) {
@@ -9,4 +10,13 @@ export function publishToStack(stack, pack) {
 /** Sends the event that the app receives when it returns to the foreground. */
 export function returnToForeground(page) {
   return page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+}
+
+/** Opens the app on `stack`, and the language screen from onboarding. */
+export async function openLanguageScreen(page, stack) {
+  await openApp(page, {
+    settings: { hasCompletedOnboarding: false },
+    devSettings: { serverUrl: stack.url },
+  });
+  await tapControl(page, /^Study language/);
 }

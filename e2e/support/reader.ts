@@ -1,7 +1,7 @@
 const LONG_PRESS_MS = 600;
 
 /** Returns the centre of the first `word` in the paragraph that contains `paragraphText`. */
-function getWordCentre(page, paragraphText, word) {
+function getWordCenter(page, paragraphText, word) {
   return page
     .locator('div[dir="auto"]', { hasText: paragraphText })
     .filter({ visible: true })
@@ -19,8 +19,8 @@ function getWordCentre(page, paragraphText, word) {
 
 /** Long-presses `word`, drags to `endWord` and releases. */
 export async function selectWords(page, paragraphText, word, endWord = word) {
-  const start = await getWordCentre(page, paragraphText, word);
-  const end = await getWordCentre(page, paragraphText, endWord);
+  const start = await getWordCenter(page, paragraphText, word);
+  const end = await getWordCenter(page, paragraphText, endWord);
   await page.mouse.move(start.x, start.y);
   await page.mouse.down();
   await page.waitForTimeout(LONG_PRESS_MS);

@@ -70,8 +70,7 @@ afterAll(async () => {
 beforeEach(async () => {
   files = new MemoryFileStore();
   responseStatuses = [];
-  [entry] = await fetchManifest(createServices());
-  responseStatuses = [];
+  [entry] = await fetchManifest({ fetchPath: (path, init) => fetch(proxy.url + path, init) });
 });
 
 test('downloads an identical file', async () => {
