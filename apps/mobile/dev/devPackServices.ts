@@ -1,19 +1,8 @@
 import { Platform } from 'react-native';
-import type { FileStore } from '@/services/packs/FileStore';
 import { createDevicePackServices, type PackServices } from '@/services/packs/packServices';
 import { BrowserFileStore } from './browser/BrowserFileStore';
 import type { DevSettingsStore } from './devSettings';
-
-/** Wraps the device's `files` so that a download fails while `isFull` returns true. */
-function createFillableFileStore(files: FileStore, isFull: () => boolean): FileStore {
-  return {
-    ...files,
-    appendBytes(path, bytes) {
-      if (isFull()) throw new Error('No space left on device');
-      files.appendBytes(path, bytes);
-    },
-  };
-}
+import { createFillableFileStore } from './fakes/fillableFileStore';
 
 export function createDevPackServices(
   devSettings: DevSettingsStore,
