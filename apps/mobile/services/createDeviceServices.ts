@@ -6,7 +6,7 @@ import { systemClock } from './clock';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { DeviceWebPage } from './DeviceWebPage';
 import { deviceFileTransfer } from './fileTransfer';
-import { deviceKeyValueStore } from './keyValueStore';
+import { deviceKeyValueStore } from './deviceKeyValueStore';
 import { deviceLifecycle } from './lifecycle';
 import { deviceNetworkMonitor } from './network';
 import { createDevicePackServices } from './packs/packServices';

@@ -6,3 +6,9 @@ export interface KeyValueStore {
   multiRemove(keys: readonly string[]): Promise<void>;
   getAllKeys(): Promise<readonly string[]>;
 }
+
+/**
+ * On iOS, AsyncStorage moves a value shorter than this from its own file into the index. It deletes
+ * the file first, so a kill during the move loses the value.
+ */
+export const IOS_MIN_VALUE_LENGTH = 1025;

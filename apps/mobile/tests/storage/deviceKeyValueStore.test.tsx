@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
-import { deviceKeyValueStore } from '@/services/keyValueStore';
+import { deviceKeyValueStore } from '@/services/deviceKeyValueStore';
 
 test('a short value is padded past 1,024 characters on iOS only', async () => {
   await deviceKeyValueStore.setItem('flags', '[1]');
