@@ -45,7 +45,7 @@ test('paywall outcomes', async ({ page }) => {
   await captureScreen(page, 'paywall-after-expiry');
   await setDevSettings(page, { billingResult: 'slow' });
   await tapControl(page, BUY_LIFETIME);
-  await page.getByText('No answer yet').waitFor({ timeout: 30_000 });
+  await page.getByText('No reply yet').waitFor({ timeout: 30_000 });
   await captureScreen(page, 'paywall-timeout');
 });
 

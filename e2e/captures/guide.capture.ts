@@ -22,7 +22,7 @@ test('reading, listening and highlighting', async ({ page }) => {
   await captureScreen(page, 'guide-new');
   await tapControl(page, 'Highlights, None saved yet');
   await captureScreen(page, 'highlights-empty');
-  await tapControl(page, 'Back to reading');
+  await tapControl(page, 'Go back');
   await tapControl(page, 'Start reading');
   await captureScreen(page, 'chapter');
   await selectWords(page, 'Falls kill more', 'minimum');

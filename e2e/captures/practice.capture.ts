@@ -16,7 +16,7 @@ test('empty lists', async ({ page }) => {
   await captureScreen(page, 'topics-new');
   await tapControl(page, 'Weak areas · 0', 'radio');
   await captureScreen(page, 'topics-no-weak-areas');
-  await tapControl(page, 'Flagged · 0', 'radio');
+  await tapControl(page, 'Flagged · 0', 'link');
   await captureScreen(page, 'flagged-empty');
 });
 
@@ -31,12 +31,13 @@ test('a practice set', async ({ page }) => {
   for (let index = 0; index < 10; index++) {
     if (index < 2) await tapControl(page, 'Flag question');
     await chooseAnswer(page, 'practice', index > 0);
-    if (index < 2) await captureScreen(page, index === 0 ? 'practice-wrong' : 'practice-right');
+    if (index === 0) await captureScreen(page, 'practice-wrong', { anchorText: /^Not quite/ });
+    if (index === 1) await captureScreen(page, 'practice-right');
     await tapControl(page, index < 9 ? 'Next' : 'See result');
   }
   await captureScreen(page, 'practice-result');
   await tapControl(page, 'Done');
-  await tapControl(page, 'Flagged · 2', 'radio');
+  await tapControl(page, 'Flagged · 2', 'link');
   await captureScreen(page, 'flagged-list');
 });
 
@@ -63,6 +64,6 @@ test('a premium topic after premium ends', async ({ page }) => {
   await setEntitlement(page, 'expired');
   await captureScreen(page, 'practice-setup-locked');
   await tapControl(page, 'Back');
-  await tapControl(page, 'Flagged · 1', 'radio');
+  await tapControl(page, 'Flagged · 1', 'link');
   await captureScreen(page, 'flagged-locked');
 });

@@ -36,7 +36,7 @@ test('practice and the guide', async ({ page }) => {
   await startPractice(page, 'Hazardous Substances');
   await captureScreen(page, 'romanian-question');
   await page.getByRole('radio').last().click();
-  await captureScreen(page, 'romanian-explanation');
+  await captureScreen(page, 'romanian-explanation', { anchorText: /^(Not quite|That’s right)/ });
   await tapControl(page, /^Read more/);
   await captureScreen(page, 'romanian-chapter');
   await page.reload();

@@ -4,16 +4,23 @@ import { ScrollView, StyleSheet } from 'react-native';
 import Animated, { SlideInRight } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { APP_NAME } from '@/constants/messages';
-import { MOTION_DURATION_MS, SPACING } from '@/constants/theme';
+import {
+  FIXED_AREA_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  MOTION_DURATION_MS,
+  SPACING,
+} from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAccountSummary } from '@/hooks/useAccountSummary';
 import { useIsPremium } from '@/hooks/useIsPremium';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { AppLogo } from './AppLogo';
 import { MENU_ITEMS } from './menuItems';
 import { Button } from './ui/Button';
+import { DismissButton } from './ui/DismissButton';
 import { Icon } from './ui/Icon';
 import { Overlay } from './ui/Overlay';
-import { Column } from './ui/Stack';
+import { Column, Row } from './ui/Stack';
 import { Text } from './ui/Text';
 import { Touchable } from './ui/Touchable';
 
@@ -26,6 +33,7 @@ export function MenuPanel({ onClose }: { onClose(): void }): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isPremium = useIsPremium();
+  const isTallWindow = useIsTallWindow();
   const accountSummary = useAccountSummary();
 
   function openRoute(routeName: (typeof MENU_ITEMS)[number]['routeName'] | 'Paywall'): void {
@@ -46,16 +54,23 @@ export function MenuPanel({ onClose }: { onClose(): void }): ReactElement {
         entering={SlideInRight.duration(MOTION_DURATION_MS)}
         style={[styles.panel, panelStyle]}
       >
-        <ScrollView>
-          <Column gap="sm" style={[styles.heading, { borderColor: colors.border }]}>
-            <AppLogo size={44} />
-            <Column gap="none">
-              <Text variant="question">{APP_NAME}</Text>
-              <Text variant="caption" color="textSecondary">
-                {accountSummary}
-              </Text>
-            </Column>
+        <Row style={[styles.heading, { borderColor: colors.border }]}>
+          {isTallWindow && <AppLogo size={40} />}
+          <Column gap="none" isFlexible>
+            <Text role="heading" variant="heading" maxFontSizeMultiplier={FIXED_AREA_FONT_SCALE}>
+              {APP_NAME}
+            </Text>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={FIXED_AREA_FONT_SCALE}
+            >
+              {accountSummary}
+            </Text>
           </Column>
+          <DismissButton onPress={onClose} />
+        </Row>
+        <ScrollView persistentScrollbar contentContainerStyle={styles.items}>
           {MENU_ITEMS.map(({ title, icon, routeName }) => {
             const isActive = routeName === activeRouteName;
             const color = isActive ? 'primary' : 'text';
@@ -74,10 +89,10 @@ export function MenuPanel({ onClose }: { onClose(): void }): ReactElement {
               </Touchable>
             );
           })}
+          {!isPremium && (
+            <Button title="Go Premium" onPress={() => openRoute('Paywall')} style={styles.button} />
+          )}
         </ScrollView>
-        {!isPremium && (
-          <Button title="Go Premium" onPress={() => openRoute('Paywall')} style={styles.button} />
-        )}
       </Animated.View>
     </Overlay>
   );
@@ -86,16 +101,17 @@ export function MenuPanel({ onClose }: { onClose(): void }): ReactElement {
 const styles = StyleSheet.create({
   overlay: { alignItems: 'flex-end' },
   panel: { flex: 1, width: '82%', maxWidth: 320 },
-  heading: { padding: SPACING.gutter, marginBottom: SPACING.sm, borderBottomWidth: 1 },
+  heading: { padding: SPACING.gutter, paddingRight: SPACING.lg, borderBottomWidth: 1 },
+  items: { flexGrow: 1, paddingVertical: SPACING.sm },
   item: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    minHeight: 52,
+    minHeight: MIN_TOUCH_SIZE,
     paddingVertical: SPACING.xs,
     paddingHorizontal: SPACING.gutter - ACTIVE_BAR_WIDTH,
     borderLeftWidth: ACTIVE_BAR_WIDTH,
     borderColor: 'transparent',
   },
-  button: { marginHorizontal: SPACING.gutter, marginTop: SPACING.sm },
+  button: { marginHorizontal: SPACING.gutter, marginTop: 'auto' },
 });

@@ -8,7 +8,7 @@ export function RuleCitation({ citation }: { citation: string }): ReactElement {
   return (
     <Row gap="sm">
       <Icon icon={ScaleIcon} size={18} color="textSecondary" />
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
         {citation}
       </Text>
     </Row>

@@ -1,7 +1,7 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { FIXED_AREA_FONT_SCALE, SPACING } from '@/constants/theme';
-import { announceText } from '@/services/feedback';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Confetti } from './Confetti';
 import { Card } from './ui/Card';
 import { ProgressRing } from './ui/ProgressRing';
@@ -24,7 +24,7 @@ export function ScoreCard({
   message,
 }: ScoreCardProps): ReactElement {
   const scoreLabel = `${score} out of ${total}`;
-  useEffect(() => announceText(`${scoreLabel}. ${message}`), [scoreLabel, message]);
+  useAnnouncement(`${scoreLabel}. ${message}`);
   return (
     <Card style={styles.card}>
       {isCelebrated && <Confetti />}

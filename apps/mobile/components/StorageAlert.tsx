@@ -1,11 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ExclamationTriangleIcon from 'react-native-heroicons/outline/ExclamationTriangleIcon';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStores } from '@/contexts/AppContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useStoreState } from '@/hooks/useStoreState';
-import { announceText } from '@/services/feedback';
 import { Notice } from './ui/Notice';
 
 const UNSAVED_TEXT =
@@ -22,10 +21,6 @@ export function StorageAlert(): ReactElement | null {
   const dismissUnreadableValue = useStoreState('status', (state) => state.dismissUnreadableValue);
   const isVisible = hasUnsavedWrites || hasUnreadableValue;
   const text = hasUnsavedWrites ? UNSAVED_TEXT : UNREADABLE_TEXT;
-
-  useEffect(() => {
-    if (isVisible) announceText(text);
-  }, [isVisible, text]);
 
   if (!isVisible) return null;
   const action = hasUnsavedWrites

@@ -28,6 +28,11 @@ export function formatShortDate(date: Date | number): string {
   return format(date, 'EEE d MMM');
 }
 
+/** Formats as "19 Jan 2027", with no-break spaces. */
+export function formatDateWithYear(date: Date | number): string {
+  return format(date, 'd\u00A0MMM\u00A0yyyy');
+}
+
 /** Formats as "19 January 2027". */
 export function formatLongDate(date: Date | number): string {
   return format(date, 'd MMMM yyyy');

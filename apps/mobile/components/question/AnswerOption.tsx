@@ -20,6 +20,8 @@ const APPEARANCES = {
 interface AnswerOptionProps {
   letter: string;
   text: string;
+  /** The language of `text`, which selects VoiceOver's voice. */
+  languageCode?: string;
   state: OptionState;
   isChosen: boolean;
   isDisabled: boolean;
@@ -29,6 +31,7 @@ interface AnswerOptionProps {
 export function AnswerOption({
   letter,
   text,
+  languageCode,
   state,
   isChosen,
   isDisabled,
@@ -44,6 +47,7 @@ export function AnswerOption({
     <TouchableCard
       role="radio"
       label={text + labelSuffix}
+      accessibilityLanguage={languageCode}
       aria-checked={isChosen}
       disabled={isDisabled}
       onPress={onPress}

@@ -80,11 +80,16 @@ export function ExplanationCard({
     <Card onLayout={onLayout} style={styles.card}>
       <Row gap="xs" style={styles.verdictRow}>
         <Text variant="bodyStrong" color={isCorrect ? 'success' : 'error'} style={styles.verdict}>
-          {getVerdictText(question, chosenIndex)}
+          {verdict}
         </Text>
         <ReadAloudButton label="Read explanation aloud" parts={parts} />
       </Row>
-      <Text>{question.explanation}</Text>
+      {answer && (
+        <Text variant="bodyStrong" color="success" accessibilityLanguage={languageCode}>
+          {answer}
+        </Text>
+      )}
+      <Text accessibilityLanguage={languageCode}>{question.explanation}</Text>
       <View style={[styles.citation, { borderColor: colors.border }]}>
         <RuleCitation citation={question.ruleCitation} />
       </View>

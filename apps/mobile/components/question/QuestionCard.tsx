@@ -4,7 +4,9 @@ import { ContentPicture } from '@/components/ContentPicture';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { getOptionOrder } from '@/domain/attempt';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AnswerOption, type OptionState } from './AnswerOption';
+import { useQuestionLanguage } from './useQuestionLanguage';
 
 export const OPTION_LETTERS = 'ABCD';
 
@@ -19,6 +21,8 @@ interface QuestionCardProps {
   chosenIndex: number | null;
   /** Marks the right and wrong options, and disables them all. */
   isRevealed: boolean;
+  /** Announces each new stem, because focus stays on the button that showed it. */
+  isAnnounced?: boolean;
   onChoose?(optionIndex: number): void;
 }
 
@@ -27,8 +31,12 @@ export function QuestionCard({
   shuffleSeed,
   chosenIndex,
   isRevealed,
+  isAnnounced = false,
   onChoose,
 }: QuestionCardProps): ReactElement {
+  const languageCode = useQuestionLanguage(question);
+  useAnnouncement(isAnnounced ? question.stem : null);
+
   function getOptionState(optionIndex: number): OptionState {
     if (isRevealed && optionIndex === question.correctIndex) return 'correct';
     if (optionIndex !== chosenIndex) return 'idle';
@@ -40,6 +48,7 @@ export function QuestionCard({
       {question.imageRef && <ContentPicture imageRef={question.imageRef} />}
       <Text
         role="heading"
+        accessibilityLanguage={languageCode}
         variant={question.stem.length > LONG_STEM_LENGTH ? 'heading' : 'question'}
       >
         {question.stem}
@@ -50,6 +59,7 @@ export function QuestionCard({
             key={optionIndex}
             letter={OPTION_LETTERS.charAt(displayIndex)}
             text={question.options[optionIndex] ?? ''}
+            languageCode={languageCode}
             state={getOptionState(optionIndex)}
             isChosen={optionIndex === chosenIndex}
             isDisabled={isRevealed}

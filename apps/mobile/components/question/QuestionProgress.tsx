@@ -16,15 +16,18 @@ export function QuestionProgress({
   questionIndex,
   questionCount,
 }: QuestionProgressProps): ReactElement {
+  const positionText = `${formatNumber(questionIndex + 1)} of ${formatNumber(questionCount)}`;
   return (
     <Row gap="sm" isFlexible>
       <ProgressBar fraction={(questionIndex + 1) / questionCount} style={styles.bar} />
       <Text
+        role="heading"
+        aria-label={`Question ${positionText}`}
         variant="captionStrong"
         color="textSecondary"
         maxFontSizeMultiplier={FIXED_AREA_FONT_SCALE}
       >
-        {`${formatNumber(questionIndex + 1)} of ${formatNumber(questionCount)}`}
+        {positionText}
       </Text>
     </Row>
   );

@@ -1,9 +1,7 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, TONES } from '@/constants/theme';
-import { useTheme } from '@/contexts/ThemeContext';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { SPACING } from '@/constants/theme';
+import { Chip } from './Chip';
 
 export interface Choice<Value> {
   value: Value;
@@ -18,42 +16,30 @@ export interface ChoiceGroupProps<Value> {
   onSelect(value: Value): void;
 }
 
-/** A single choice among filters, as a wrapping row of pills. */
+/** A single choice among filters, as a wrapping row of pills. `children` follow the choices. */
 export function ChipGroup<Value>({
   label,
   choices,
   selectedValue,
   onSelect,
-}: ChoiceGroupProps<Value>): ReactElement {
-  const { colors } = useTheme();
+  children,
+}: PropsWithChildren<ChoiceGroupProps<Value>>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {choices.map(({ value, title }) => {
-        const isSelected = value === selectedValue;
-        const { foreground, background } = isSelected ? TONES.solid : TONES.primary;
-        return (
-          <Touchable
-            key={title}
-            role="radio"
-            label={title}
-            aria-checked={isSelected}
-            onPress={() => onSelect(value)}
-            style={styles.target}
-          >
-            <View style={[styles.chip, { backgroundColor: colors[background] }]}>
-              <Text variant="captionStrong" color={foreground} maxFontSizeMultiplier={1.5}>
-                {title}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      {choices.map(({ value, title }) => (
+        <Chip
+          key={title}
+          role="radio"
+          label={title}
+          aria-checked={value === selectedValue}
+          onPress={() => onSelect(value)}
+        />
+      ))}
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  chip: { paddingVertical: SPACING.sm, paddingHorizontal: SPACING.md, borderRadius: RADIUS.full },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING, TONES, type Tone } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { Button, type ButtonProps } from './Button';
 import type { IconComponent } from './Icon';
 import { IconTile } from './IconTile';
@@ -25,13 +26,14 @@ export function EmptyState({
   action,
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
+  const isTallWindow = useIsTallWindow();
   const backgroundColor = colors[TONES[tone].background];
   return (
     <Column style={styles.container}>
       <View style={[styles.picture, { backgroundColor }]}>
         <View style={[styles.dot, styles.largeDot, { backgroundColor: colors.accent }]} />
         <View style={[styles.dot, styles.smallDot, { backgroundColor: colors.primary }]} />
-        <IconTile icon={icon} tone={tone} size={88} />
+        <IconTile icon={icon} tone={tone} size={isTallWindow ? 88 : 48} />
       </View>
       <Text role="heading" variant="question" isCentered>
         {title}
@@ -48,7 +50,7 @@ export function LoadingState({ message }: { message: string }): ReactElement {
   const { colors } = useTheme();
   return (
     <Column style={styles.container}>
-      <ActivityIndicator aria-label={message} size="large" color={colors.primary} />
+      <ActivityIndicator aria-hidden size="large" color={colors.primary} />
       <Text color="textSecondary" isCentered>
         {message}
       </Text>
@@ -61,7 +63,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: SPACING.xl,
+    paddingVertical: SPACING.sm,
     paddingHorizontal: SPACING.sm,
   },
   picture: { padding: SPACING.lg, borderRadius: RADIUS.full, marginBottom: SPACING.sm },

@@ -46,6 +46,8 @@ export function Header({ title, exit = 'back', children, actions }: HeaderProps)
               role="heading"
               variant="heading"
               numberOfLines={2}
+              adjustsFontSizeToFit
+              minimumFontScale={0.75}
               maxFontSizeMultiplier={FIXED_AREA_FONT_SCALE}
             >
               {title}
@@ -61,5 +63,5 @@ export function Header({ title, exit = 'back', children, actions }: HeaderProps)
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1 },
   row: { minHeight: 56, paddingLeft: 14, paddingRight: SPACING.sm },
-  content: { paddingHorizontal: 6 },
+  content: { paddingHorizontal: 6, paddingVertical: SPACING.xs },
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import InformationCircleIcon from 'react-native-heroicons/outline/InformationCircleIcon';
 import { RADIUS, SPACING, TONES, type Tone } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { Button } from './Button';
 import { Icon, type IconComponent } from './Icon';
@@ -25,6 +26,8 @@ export function Notice({
   const { colors } = useTheme();
   const isCompact = useIsCompact();
   const { foreground, background } = TONES[tone];
+  // `role="alert"` is not a live region on a phone.
+  useAnnouncement(tone === 'error' || tone === 'warning' ? text : null);
   const button = action && (
     <Button {...action} variant={tone === 'error' ? 'danger' : 'link'} size="small" />
   );

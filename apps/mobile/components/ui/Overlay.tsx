@@ -15,7 +15,10 @@ export interface OverlayProps {
   children: ReactNode;
 }
 
-/** A modal layer that closes on a tap outside `children` and on Android's back button. */
+/**
+ * A modal layer that closes on a tap outside `children` and on Android's back button. Screen readers
+ * skip the scrim, so `children` must include a `DismissButton`.
+ */
 export function Overlay({
   label,
   onClose,
@@ -38,8 +41,9 @@ export function Overlay({
     >
       <View collapsable={false} style={[styles.overlay, style]} onAccessibilityEscape={onClose}>
         <Pressable
-          role="button"
-          aria-label="Dismiss"
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
           onPress={(event) => {
             if (!isDoubleTap(event)) onClose();
           }}

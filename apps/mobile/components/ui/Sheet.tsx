@@ -1,11 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_DURATION_MS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { DismissButton } from './DismissButton';
 import { Overlay, type OverlayProps } from './Overlay';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
 
 interface SheetProps extends Pick<OverlayProps, 'onClose' | 'hasToastHost'> {
@@ -29,6 +31,9 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // Opening a modal moves screen-reader focus to its title, but a later step does not.
+  const [firstTitle] = useState(title);
+  useAnnouncement(title === firstTitle ? null : `${title} ${message ?? ''}`);
   const sheetStyle = { backgroundColor: colors.surface, paddingBottom: insets.bottom + SPACING.md };
   return (
     <Overlay
@@ -40,17 +45,24 @@ export function Sheet({
         entering={SlideInDown.duration(MOTION_DURATION_MS)}
         style={[styles.sheet, sheetStyle]}
       >
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
           <Column gap="xs">
-            <Text role="heading" variant="question">
-              {title}
-            </Text>
-            {message && <Text color="textSecondary">{message}</Text>}
+            <Row gap="xs">
+              <Text role="heading" variant="question" style={styles.title}>
+                {title}
+              </Text>
+              <DismissButton onPress={overlayProps.onClose} />
+            </Row>
+            {message && (
+              <Text color="textSecondary" maxFontSizeMultiplier={1.6}>
+                {message}
+              </Text>
+            )}
           </Column>
           {children}
         </ScrollView>
         {footer && (
-          <Column gap="sm" style={styles.footer}>
+          <Column gap="sm" style={[styles.footer, { borderColor: colors.border }]}>
             {footer}
           </Column>
         )}
@@ -61,6 +73,7 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   sheet: { flexShrink: 1, borderTopLeftRadius: 20, borderTopRightRadius: 20, overflow: 'hidden' },
-  content: { gap: SPACING.lg, padding: SPACING.gutter, paddingBottom: SPACING.md },
-  footer: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm },
+  content: { gap: SPACING.lg, padding: SPACING.gutter, paddingBottom: SPACING.lg },
+  title: { flex: 1 },
+  footer: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md, borderTopWidth: 1 },
 });

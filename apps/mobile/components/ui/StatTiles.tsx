@@ -25,13 +25,15 @@ export function StatTiles({ stats }: { stats: readonly Stat[] }): ReactElement {
           accessible
           role="group"
           aria-label={`${title}: ${value}`}
-          style={styles.tile}
+          style={[styles.tile, isCompact && styles.compactTile]}
         >
           <Row gap="xs">
             <Icon icon={icon} size={18} color={color} />
-            <Text variant="heading">{value}</Text>
+            <Text variant="heading" maxFontSizeMultiplier={1.6}>
+              {value}
+            </Text>
           </Row>
-          <Text variant="small" color="textSecondary">
+          <Text variant="small" color="textSecondary" maxFontSizeMultiplier={1.6}>
             {title}
           </Text>
         </Card>
@@ -49,5 +51,12 @@ const styles = StyleSheet.create({
     paddingLeft: 10,
     paddingRight: SPACING.xs,
     gap: 2,
+  },
+  compactTile: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    paddingVertical: SPACING.sm,
   },
 });

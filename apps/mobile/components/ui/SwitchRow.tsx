@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
-import { Column, Row } from './Stack';
+import { Row } from './Stack';
 import { TitleBlock } from './TitleBlock';
 
 interface SwitchRowProps {
@@ -22,10 +22,18 @@ export function SwitchRow({
 }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <Row style={styles.row}>
-      <Column gap="none" isFlexible>
+    <Row>
+      {/* The text extends the switch's touch target. Screen readers use the switch itself. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => {
+          if (!isDisabled) onChange(!isOn);
+        }}
+        style={styles.text}
+      >
         <TitleBlock title={title} subtitle={subtitle} />
-      </Column>
+      </Pressable>
       <Switch
         accessible
         // The native Switch ignores aria-label.
@@ -42,5 +50,5 @@ export function SwitchRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE },
+  text: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
 });

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { Text } from './Text';
 
+/** The longest word of a topic name fits in a row at 320 pt up to this scale. */
+const MAX_FONT_SCALE = 1.6;
+
 /** A row's title and subtitle. The parent stacks them. */
 export function TitleBlock({
   title,
@@ -11,9 +14,11 @@ export function TitleBlock({
 }): ReactElement {
   return (
     <>
-      <Text variant="bodyStrong">{title}</Text>
+      <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {title}
+      </Text>
       {subtitle && (
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {subtitle}
         </Text>
       )}

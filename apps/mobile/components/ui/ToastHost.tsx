@@ -4,27 +4,33 @@ import CheckCircleIcon from 'react-native-heroicons/solid/CheckCircleIcon';
 import ExclamationCircleIcon from 'react-native-heroicons/solid/ExclamationCircleIcon';
 import InformationCircleIcon from 'react-native-heroicons/solid/InformationCircleIcon';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { SPACING } from '@/constants/theme';
 import { HeroCard } from './Card';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
-function ToastCard({ icon, text }: { icon: IconComponent; text?: string }): ReactElement {
+interface ToastCardProps {
+  icon: IconComponent;
+  toast: ToastConfigParams<unknown>;
+}
+
+/** A dismissed toast stays mounted off screen, so it is hidden from screen readers. */
+function ToastCard({ icon, toast }: ToastCardProps): ReactElement {
   return (
-    <HeroCard style={styles.toast}>
+    <HeroCard aria-hidden={!toast.isVisible} style={styles.toast}>
       <Icon icon={icon} color="accent" />
       <Text variant="captionStrong" color="onHero">
-        {text}
+        {toast.text1}
       </Text>
     </HeroCard>
   );
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  success: ({ text1 }) => <ToastCard icon={CheckCircleIcon} text={text1} />,
-  error: ({ text1 }) => <ToastCard icon={ExclamationCircleIcon} text={text1} />,
-  info: ({ text1 }) => <ToastCard icon={InformationCircleIcon} text={text1} />,
+  success: (toast) => <ToastCard icon={CheckCircleIcon} toast={toast} />,
+  error: (toast) => <ToastCard icon={ExclamationCircleIcon} toast={toast} />,
+  info: (toast) => <ToastCard icon={InformationCircleIcon} toast={toast} />,
 };
 
 export function ToastHost(): ReactElement {

@@ -71,7 +71,7 @@ export function AccountScreen(): ReactElement {
       {(isSignedIn || hasPlan) && (
         <ListRow
           icon={ArrowRightStartOnRectangleIcon}
-          title="Sign out"
+          title={isSignedIn ? 'Sign out' : 'Remove plan from this phone'}
           onPress={() => setSheet('signOut')}
         />
       )}
@@ -85,13 +85,13 @@ export function AccountScreen(): ReactElement {
       )}
       {sheet === 'signOut' && (
         <ConfirmActionSheet
-          title="Sign out?"
+          title={isSignedIn ? 'Sign out?' : 'Remove the plan?'}
           message={
             hasPlan
               ? 'Premium closes on this phone until you sign in again. Your plan isn’t cancelled, and your progress stays.'
               : 'Your progress stays on this phone.'
           }
-          confirmTitle="Yes, sign out"
+          confirmTitle={isSignedIn ? 'Yes, sign out' : 'Yes, remove it'}
           successText="You’re signed out"
           action={signOut}
           onClose={() => setSheet(null)}

@@ -5,7 +5,7 @@ import UserIcon from 'react-native-heroicons/outline/UserIcon';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Column } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { TitleBlock } from '@/components/ui/TitleBlock';
 import { SPACING } from '@/constants/theme';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useStoreState } from '@/hooks/useStoreState';
@@ -20,10 +20,10 @@ export function IdentityCard({ signedOutText }: { signedOutText: string }): Reac
         <IconTile icon={email ? CheckCircleIcon : UserIcon} tone={email ? 'success' : 'primary'} />
       )}
       <Column gap="none" isFlexible>
-        <Text variant="bodyStrong">{email ? 'Signed in' : 'Not signed in'}</Text>
-        <Text variant="caption" color="textSecondary">
-          {email ?? signedOutText}
-        </Text>
+        <TitleBlock
+          title={email ? 'Signed in' : 'Not signed in'}
+          subtitle={email ?? signedOutText}
+        />
       </Column>
     </Card>
   );

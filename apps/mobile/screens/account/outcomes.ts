@@ -36,7 +36,7 @@ export const OUTCOME_TEXT: Record<Outcome, OutcomeText> = {
   timeout: {
     icon: ClockIcon,
     tone: 'warning',
-    title: 'No answer yet',
+    title: 'No reply yet',
     message: 'That took too long. Check your signal and try again.',
     canRetry: true,
   },

@@ -16,7 +16,7 @@ export function usePlanDescription(): PlanDescription {
   const date = expiresAt === null ? '' : formatLongDate(expiresAt);
   const details: Record<PlanState, string> = {
     free: 'Premium opens every topic and mock',
-    lifetime: 'Yours for good. Nothing to renew',
+    lifetime: 'Yours forever. Nothing to renew',
     renewing: `Renews on ${date}`,
     cancelled: `Ends on ${date}`,
     unchecked: 'Locked until we check your plan online',

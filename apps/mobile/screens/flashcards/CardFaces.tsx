@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import CheckCircleIcon from 'react-native-heroicons/solid/CheckCircleIcon';
 import { ContentPicture } from '@/components/ContentPicture';
+import { useQuestionLanguage } from '@/components/question/useQuestionLanguage';
 import { RuleCitation } from '@/components/RuleCitation';
 import { TopicBadge } from '@/components/TopicBadge';
 import { getTopicIcon } from '@/components/topicIcons';
@@ -23,6 +24,7 @@ interface CardFaceProps {
 const LONG_STEM_LENGTH = 110;
 
 export function CardFront({ question }: CardFaceProps): ReactElement {
+  const languageCode = useQuestionLanguage(question);
   const isTallWindow = useIsTallWindow();
   const hasSpareSpace =
     isTallWindow && !question.imageRef && question.stem.length <= LONG_STEM_LENGTH;
@@ -35,7 +37,11 @@ export function CardFront({ question }: CardFaceProps): ReactElement {
       )}
       <TopicBadge topicId={question.topicId} />
       <Column gap="lg" style={styles.body}>
-        <Text role="heading" variant={hasSpareSpace ? 'flashcard' : 'question'}>
+        <Text
+          role="heading"
+          variant={hasSpareSpace ? 'flashcard' : 'question'}
+          accessibilityLanguage={languageCode}
+        >
           {question.stem}
         </Text>
         {question.imageRef && <ContentPicture imageRef={question.imageRef} />}
@@ -45,14 +51,15 @@ export function CardFront({ question }: CardFaceProps): ReactElement {
 }
 
 export function CardBack({ question }: CardFaceProps): ReactElement {
+  const languageCode = useQuestionLanguage(question);
   return (
     <ScrollView contentContainerStyle={styles.face} persistentScrollbar>
       <Badge text="Answer" tone="success" icon={CheckCircleIcon} style={styles.badge} />
       <Column style={styles.body}>
-        <Text role="heading" variant="question">
+        <Text role="heading" variant="question" accessibilityLanguage={languageCode}>
           {getAnswerText(question)}
         </Text>
-        <Text>{question.explanation}</Text>
+        <Text accessibilityLanguage={languageCode}>{question.explanation}</Text>
         <RuleCitation citation={question.ruleCitation} />
       </Column>
     </ScrollView>

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EnglishToggle } from '@/components/EnglishToggle';
 import { QuestionProgress } from '@/components/question/QuestionProgress';
@@ -9,9 +9,9 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { FIXED_AREA_FONT_SCALE, SPACING } from '@/constants/theme';
 import { getAnswerText } from '@/domain/questionText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLibrary } from '@/hooks/useLibrary';
 import { useTranslatedItem } from '@/hooks/useTranslatedItem';
-import { announceText } from '@/services/feedback';
 import { BoxButtons } from './BoxButtons';
 import { Flashcard } from './Flashcard';
 import { UndoButton } from './UndoButton';
@@ -35,7 +35,7 @@ export function CardStackView({ title, round, currentId }: CardStackViewProps): 
 
   const shownTexts = isFlipped ? [getAnswerText(question), question.explanation] : [question.stem];
   const announcement = shownTexts.join('. ');
-  useEffect(() => announceText(announcement), [announcement]);
+  useAnnouncement(announcement);
 
   function renderCard(questionId: string, position: CardPosition): ReactElement {
     return (

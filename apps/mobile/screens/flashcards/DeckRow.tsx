@@ -40,7 +40,7 @@ export function DeckRow({ deckId, deck, counts, onPress }: DeckRowProps): ReactE
   const library = useLibrary();
   const hasCards = deck.unlockedIds.length > 0;
   const unmarkedCount = deck.unlockedIds.length - counts.know - counts.learning;
-  const knowText = `${formatNumber(counts.know)} know`;
+  const knowText = `${formatNumber(counts.know)} known`;
   const learningText = `${formatNumber(counts.learning)} learning`;
   return (
     <ListRow

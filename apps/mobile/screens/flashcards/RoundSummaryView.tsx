@@ -74,8 +74,8 @@ export function RoundSummaryView({ title, round, onRepeat }: RoundSummaryViewPro
         }
         message={
           isAllKnown
-            ? 'Come back in a day or two to check they’ve stuck.'
-            : 'Go over the rest while they’re fresh.'
+            ? 'Come back in a day or two to check you still know them.'
+            : 'Go over the rest now.'
         }
       />
       <StatTiles

@@ -107,6 +107,7 @@ export function ChapterReader({
             <ReaderParagraph
               paragraphIndex={paragraphIndex}
               text={text}
+              languageCode={languageCode}
               isKeyPoint={paragraphIndex >= chapter.body.length}
               sentences={sentences}
               highlightRanges={highlightRanges[paragraphIndex] ?? []}

@@ -64,7 +64,7 @@ export function HighlightCard({ highlight, onDelete }: HighlightCardProps): Reac
   return (
     <Card style={styles.card}>
       <Touchable
-        label={`${highlight.text} From ${title}${isLocked ? ', Locked' : ''}`}
+        label={`${highlight.text} ${chapter ? 'From ' : ''}${title}${isLocked ? ', Locked' : ''}`}
         disabled={!chapter}
         onPress={openHighlight}
         style={styles.content}

@@ -41,7 +41,7 @@ export function HighlightsScreen({ navigation }: ScreenProps<'Highlights'>): Rea
             icon={BookmarkIcon}
             title="No highlights yet"
             message="Press and hold a sentence in any chapter to save it here. Hold and drag to pick just a few words."
-            action={{ title: 'Back to reading', onPress: navigation.goBack }}
+            action={{ title: 'Go back', onPress: navigation.goBack }}
           />
         }
       />

@@ -130,11 +130,21 @@ export function ListenBar({
         ) : (
           <>
             <Column gap="none" isFlexible>
-              <Text variant="bodyStrong" maxFontSizeMultiplier={statusScale}>
+              <Text
+                aria-hidden
+                variant="bodyStrong"
+                numberOfLines={1}
+                maxFontSizeMultiplier={statusScale}
+              >
                 {isPlaying ? 'Pause' : 'Listen'}
               </Text>
               {sentenceIndex !== null && (
-                <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={statusScale}>
+                <Text
+                  accessibilityLabel={`Sentence ${sentenceIndex + 1} of ${sentenceCount}`}
+                  variant="caption"
+                  color="textSecondary"
+                  maxFontSizeMultiplier={statusScale}
+                >
                   {`${sentenceIndex + 1} of ${sentenceCount}`}
                 </Text>
               )}

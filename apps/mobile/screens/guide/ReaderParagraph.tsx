@@ -13,6 +13,7 @@ import type { TextRange } from '@/domain/textRange';
 import { createParagraphGesture } from './paragraphGesture';
 import type { ReaderLayout } from './ReaderLayout';
 
+/** Set on a View, because on iOS a Text does not expose its accessibility actions. */
 const ACCESSIBILITY_ACTIONS = [{ name: 'highlight', label: 'Highlight paragraph' }];
 
 function getSpanStyle({ isHighlighted, isSpoken }: TextSpan, colors: Colors): TextStyle {
@@ -29,6 +30,7 @@ function getSpanStyle({ isHighlighted, isSpoken }: TextSpan, colors: Colors): Te
 interface ReaderParagraphProps {
   paragraphIndex: number;
   text: string;
+  languageCode: string;
   isKeyPoint: boolean;
   /** All the chapter's sentences. */
   sentences: readonly Sentence[];
@@ -44,6 +46,7 @@ interface ReaderParagraphProps {
 export const ReaderParagraph = memo(function ReaderParagraph({
   paragraphIndex,
   text,
+  languageCode,
   isKeyPoint,
   sentences,
   highlightRanges,
@@ -85,14 +88,17 @@ export const ReaderParagraph = memo(function ReaderParagraph({
         </View>
       )}
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View collapsable={false} style={styles.text}>
+        <View
+          collapsable={false}
+          accessible
+          accessibilityLanguage={languageCode}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={() => onHighlight({ paragraphIndex, start: 0, end: text.length })}
+          style={styles.text}
+        >
           <MeasuredText
             maxFontSizeMultiplier={2}
             style={[TEXT_STYLES.reader, { color: colors.text }]}
-            accessibilityActions={ACCESSIBILITY_ACTIONS}
-            onAccessibilityAction={() =>
-              onHighlight({ paragraphIndex, start: 0, end: text.length })
-            }
             onTextLayout={({ nativeEvent }) => {
               layout.setLines(paragraphIndex, nativeEvent.lines);
               onMeasure();

@@ -26,7 +26,7 @@ function getCountdownText(
 ): { dateText: string; title: string } {
   if (!testDate) return { dateText: 'Set your test date', title: 'Let’s get ready' };
   const remainingDays = countDaysBetween(today, testDate);
-  if (remainingDays < 0) return { dateText: 'Set a new test date', title: 'Test day has passed' };
+  if (remainingDays < 0) return { dateText: 'Set a new test date', title: 'Test day is over' };
   if (remainingDays === 0) return { dateText: 'Your test is today', title: 'Good luck!' };
   return {
     dateText: `Your test is on ${formatShortDate(parseLocalDate(testDate))}`,

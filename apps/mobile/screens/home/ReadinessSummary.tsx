@@ -10,7 +10,7 @@ function getSummaryLines(readiness: Readiness, isNarrow: boolean): string[] {
   const { estimate, coveredTopicCount, topicRisks } = readiness;
   if (!estimate) return [`${getEvidenceText(readiness)} You need ${MOCK_PASS_MARK} to pass.`];
   return [
-    `Likely ${getRangeText(estimate)}.${isNarrow ? '\n' : ' '}You need ${MOCK_PASS_MARK}.`,
+    `Likely score ${getRangeText(estimate)}.${isNarrow ? '\n' : ' '}You need ${MOCK_PASS_MARK}.`,
     `${coveredTopicCount} of ${topicRisks.length} topics covered.`,
   ];
 }

@@ -6,10 +6,11 @@ import { getTopicIcon } from '@/components/topicIcons';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Column } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { TitleBlock } from '@/components/ui/TitleBlock';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { isUnlocked } from '@/domain/entitlement';
+import { formatCount } from '@/domain/format';
 import type { TopicRisk } from '@/domain/readiness';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useIsPremium } from '@/hooks/useIsPremium';
@@ -21,7 +22,7 @@ export function LostMarksRow({ risk }: { risk: TopicRisk }): ReactElement {
   const isLocked = !isUnlocked(topic, useIsPremium());
   const isCompact = useIsCompact();
   const openTopic = useOpenTopic();
-  const marksText = `About ${risk.lostMarks.toFixed(1)} marks to gain`;
+  const marksText = `About ${formatCount(Number(risk.lostMarks.toFixed(1)), 'mark')} to gain`;
   return (
     <Touchable
       label={`${topic.name}, ${marksText}${isLocked ? ', Locked' : ''}`}
@@ -32,10 +33,7 @@ export function LostMarksRow({ risk }: { risk: TopicRisk }): ReactElement {
         <IconTile icon={getTopicIcon(topic.id)} tone={isLocked ? 'neutral' : 'primary'} size={40} />
       )}
       <Column gap="none" isFlexible>
-        <Text variant="bodyStrong">{topic.name}</Text>
-        <Text variant="caption" color="textSecondary">
-          {marksText}
-        </Text>
+        <TitleBlock title={topic.name} subtitle={marksText} />
       </Column>
       <Icon icon={isLocked ? LockClosedIcon : ChevronRightIcon} size={20} color="textSecondary" />
     </Touchable>

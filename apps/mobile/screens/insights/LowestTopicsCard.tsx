@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { TitleBlock } from '@/components/ui/TitleBlock';
 import { SPACING } from '@/constants/theme';
 import { isUnlocked } from '@/domain/entitlement';
 import { formatPercent } from '@/domain/format';
@@ -32,10 +33,10 @@ function LowestTopicRow({ topic, accuracy, isWeak }: TopicAccuracy): ReactElemen
           <IconTile icon={getTopicIcon(topic.id)} tone={isWeak ? 'warning' : 'primary'} size={40} />
         )}
         <Column gap="none" isFlexible>
-          <Text variant="bodyStrong">{topic.name}</Text>
-          <Text variant="caption" color="textSecondary">
-            {`${formatPercent(accuracy)} ${isWeak ? '· Weak area' : 'correct'}`}
-          </Text>
+          <TitleBlock
+            title={topic.name}
+            subtitle={`${formatPercent(accuracy)} ${isWeak ? '· Weak area' : 'correct'}`}
+          />
         </Column>
       </Row>
       <Button

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { getPassText, PassBadge } from '@/components/PassBadge';
 import { ListRow } from '@/components/ui/ListRow';
-import { formatShortDate } from '@/domain/format';
+import { formatDateWithYear } from '@/domain/format';
 import type { MockResult } from '@/domain/history';
 import { isPassingScore } from '@/domain/mockExam';
 
-export const PastMockRow = memo(function PastMockRow({
+export function PastMockRow({
   result: { sequenceNumber, title, score, total, finishedAt },
 }: {
   result: MockResult;
@@ -16,10 +16,10 @@ export const PastMockRow = memo(function PastMockRow({
   return (
     <ListRow
       title={`${score} out of ${total}`}
-      subtitle={`${title} · ${formatShortDate(finishedAt)}`}
+      subtitle={`${title} · ${formatDateWithYear(finishedAt)}`}
       status={getPassText(isPassed)}
       accessory={<PassBadge isPassed={isPassed} />}
       onPress={() => navigation.navigate('MockResult', { sequenceNumber })}
     />
   );
-});
+}

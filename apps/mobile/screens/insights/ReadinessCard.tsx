@@ -45,7 +45,7 @@ export function ReadinessCard(): ReactElement {
             </Text>
             <Text variant="caption" color="onHeroSecondary">
               {estimate
-                ? `Likely ${getRangeText(estimate)}.\nYou need ${MOCK_PASS_MARK} to pass.`
+                ? `Likely score ${getRangeText(estimate)}.\nYou need ${MOCK_PASS_MARK} to pass.`
                 : getEvidenceText(readiness)}
             </Text>
           </Column>
@@ -64,8 +64,8 @@ export function ReadinessCard(): ReactElement {
       </HeroCard>
       {largestRisks.length > 0 && (
         <Card>
-          <Text role="heading" variant="heading">
-            Where the marks are
+          <Text role="heading" variant="bodyStrong">
+            Where you lose marks
           </Text>
           {largestRisks.map((risk) => (
             <LostMarksRow key={risk.topicId} risk={risk} />

@@ -13,6 +13,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useStores } from '@/contexts/AppContext';
+import { ENGLISH_LANGUAGE_CODE } from '@/domain/settings';
 import type { StudyLanguage } from '@/domain/studyLanguages';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useLibrary } from '@/hooks/useLibrary';
@@ -36,18 +37,20 @@ interface DownloadPanelProps {
 }
 
 export function DownloadPanel({ language, onDelete }: DownloadPanelProps): ReactElement {
-  const { packs } = useStores();
+  const { packs, settings } = useStores();
   const isCompact = useIsCompact();
   const bundledTopicCount = useLibrary().topics.filter((topic) => topic.isFree).length;
   const { code, name, download, isInstalled } = language;
   const actionTitle = getActionTitle(language);
 
   async function startDownload(): Promise<void> {
-    await packs.getState().downloadLanguage(code);
+    const isEnglishSelected = settings.getState().settings.languageCode === ENGLISH_LANGUAGE_CODE;
+    const completion = packs.getState().downloadLanguage(code);
+    if (isEnglishSelected && !isInstalled) packs.getState().selectLanguage(code);
+    await completion;
     const { downloads, installedVersions } = packs.getState();
-    const result = downloads[code];
-    if (result?.status === 'failed') announceText(FAILURE_MESSAGES[result.failure]);
-    else if (code in installedVersions) announceText(`${name} is ready to use offline`);
+    if (!downloads[code] && code in installedVersions)
+      announceText(`${name} is ready to use offline`);
   }
 
   const actionButton = actionTitle && (

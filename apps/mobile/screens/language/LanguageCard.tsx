@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { RadioCard } from '@/components/ui/RadioCard';
 import { Column } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { TitleBlock } from '@/components/ui/TitleBlock';
 import { useStoreState } from '@/hooks/useStoreState';
 
 interface LanguageCardProps {
@@ -31,10 +31,7 @@ export function LanguageCard({
           onSelect={() => selectLanguage(code)}
         >
           <Column gap="none" isFlexible>
-            <Text variant="bodyStrong">{name}</Text>
-            <Text variant="caption" color="textSecondary">
-              {description}
-            </Text>
+            <TitleBlock title={name} subtitle={description} />
           </Column>
         </RadioCard>
       </View>

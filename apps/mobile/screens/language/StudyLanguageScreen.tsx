@@ -39,7 +39,9 @@ export function StudyLanguageScreen({ navigation }: ScreenProps<'StudyLanguage'>
             key={language.code}
             code={language.code}
             name={language.name}
-            description={[language.englishName, 'Model-translated'].filter(Boolean).join(' · ')}
+            description={[language.englishName, 'Translated by an AI model']
+              .filter(Boolean)
+              .join(' · ')}
           >
             <DownloadPanel language={language} onDelete={() => setLanguageToDelete(language)} />
           </LanguageCard>

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import ClockIcon from 'react-native-heroicons/outline/ClockIcon';
 import { Icon } from '@/components/ui/Icon';
@@ -7,9 +7,9 @@ import { Text } from '@/components/ui/Text';
 import { FIXED_AREA_FONT_SCALE } from '@/constants/theme';
 import { formatDuration } from '@/domain/format';
 import { getRemainingSeconds } from '@/domain/mockExam';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLastPresentValue } from '@/hooks/useLastPresentValue';
 import { useStoreState } from '@/hooks/useStoreState';
-import { announceText } from '@/services/feedback';
 
 const WARNING_SECONDS = 5 * 60;
 
@@ -23,9 +23,7 @@ export function MockCountdown(): ReactElement {
   const color = isTimeLow ? 'error' : 'text';
   const timeText = formatDuration(remainingSeconds);
 
-  useEffect(() => {
-    if (isTimeLow) announceText('Under 5 minutes left');
-  }, [isTimeLow]);
+  useAnnouncement(isTimeLow ? 'Under 5 minutes left' : null);
 
   return (
     <Row

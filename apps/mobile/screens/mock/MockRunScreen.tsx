@@ -21,7 +21,7 @@ import { useLastPresentValue } from '@/hooks/useLastPresentValue';
 import { useLibrary } from '@/hooks/useLibrary';
 import { useStoreState } from '@/hooks/useStoreState';
 import { useStudyTranslate } from '@/hooks/useTranslate';
-import { playTapHaptic } from '@/services/feedback';
+import { playTapHaptic, showToast } from '@/services/feedback';
 import { MockCountdown } from './MockCountdown';
 import { MockRunSheet, type MockRunStep } from './MockRunSheet';
 
@@ -50,19 +50,24 @@ export function MockRunScreen(): ReactElement | null {
   const question = library.getQuestion(answer.questionId);
   const translatedQuestion = translate(question);
   const isLastQuestion = questionIndex === attempt.total - 1;
-  const answeredText = `${countAnswered(attempt)}/${attempt.total}`;
+  const answeredCount = countAnswered(attempt);
 
   function chooseOption(optionIndex: number): void {
     playTapHaptic();
     answerQuestion(question, optionIndex);
   }
 
+  function toggleTranslation(): void {
+    if (isEnglishShown && translatedQuestion === question) {
+      showToast('info', 'No translation for this question yet. Check Study language in Settings.');
+    } else {
+      setIsEnglishShown(!isEnglishShown);
+    }
+  }
+
   const actions = (
     <>
-      <TranslationButton
-        isEnglishShown={isEnglishShown}
-        onPress={() => setIsEnglishShown(!isEnglishShown)}
-      />
+      <TranslationButton isEnglishShown={isEnglishShown} onPress={toggleTranslation} />
       <FlagButton questionId={question.id} />
     </>
   );
@@ -78,8 +83,8 @@ export function MockRunScreen(): ReactElement | null {
         onPress={() => showQuestion(questionIndex - 1)}
       />
       <Button
-        title={answeredText}
-        label={`All questions, ${answeredText} answered`}
+        title={`${answeredCount} done`}
+        label={`All questions, ${answeredCount} done`}
         icon={isCompact ? undefined : Squares2X2Icon}
         variant="secondary"
         onPress={() => setSheetStep('navigator')}
@@ -108,6 +113,7 @@ export function MockRunScreen(): ReactElement | null {
           shuffleSeed={attempt.id}
           chosenIndex={answer.chosenIndex}
           isRevealed={false}
+          isAnnounced
           onChoose={chooseOption}
         />
       </Screen>

@@ -55,7 +55,7 @@ export function MockRunSheet({
       return (
         <Sheet
           title="All questions"
-          message={`${answeredCount} answered · ${flaggedCount} flagged · ${unansweredCount} to go`}
+          message={`${answeredCount}\u00A0answered · ${flaggedCount}\u00A0flagged · ${unansweredCount}\u00A0to\u00A0go`}
           onClose={closeSheet}
           footer={<Button title="Submit exam" onPress={() => onChangeStep('submit')} />}
         >
@@ -66,11 +66,11 @@ export function MockRunSheet({
       return (
         <Sheet
           title="Submit your exam?"
-          message={`${unansweredCount} unanswered and ${flaggedCount} flagged. ${
+          message={
             unansweredCount > 0
-              ? 'Unanswered questions count as wrong.'
-              : 'You can’t change answers afterwards.'
-          }`}
+              ? `${unansweredCount} unanswered and ${flaggedCount} flagged. Unanswered questions count as wrong.`
+              : `All ${attempt.total} answered, ${flaggedCount} flagged. You can’t change answers afterwards.`
+          }
           onClose={closeSheet}
           footer={
             <>

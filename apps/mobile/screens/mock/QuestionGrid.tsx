@@ -33,6 +33,7 @@ export function QuestionGrid({ answers, currentIndex, onSelect }: QuestionGridPr
           <Touchable
             key={answer.questionId}
             label={`Question ${index + 1}, ${answerText}${answer.flagged ? ', flagged' : ''}`}
+            accessibilityState={{ selected: index === currentIndex }}
             onPress={() => onSelect(index)}
             style={[styles.target, { width: cellWidth }]}
           >

@@ -1,14 +1,14 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { announceText } from '@/services/feedback';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 const TITLE = 'Confirming payment';
 
 function Spinner({ color }: { color: string }): ReactElement {
-  return <ActivityIndicator size="large" color={color} />;
+  return <ActivityIndicator aria-hidden size="large" color={color} />;
 }
 
 interface ConfirmingViewProps {
@@ -17,7 +17,7 @@ interface ConfirmingViewProps {
 }
 
 export function ConfirmingView({ header, onClose }: ConfirmingViewProps): ReactElement {
-  useEffect(() => announceText(TITLE), []);
+  useAnnouncement(TITLE);
   return (
     <Screen
       header={header}

@@ -55,7 +55,7 @@ export function CurrentPlanView({
             Switch to lifetime
           </Text>
           <Text color="textSecondary">
-            Pay once and keep Premium for good. We cancel your subscription for you. Its unused days
+            Pay once and keep Premium forever. We cancel your subscription for you. Its unused days
             aren’t refunded.
           </Text>
         </Card>

@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { PlanId } from '@/domain/entitlement';
 import { useIsCompact } from '@/hooks/useIsCompact';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { usePlanState } from '@/hooks/usePlanState';
 import { OUTCOME_TEXT } from '../account/outcomes';
 import { PlanOption } from './PlanOption';
@@ -40,6 +41,7 @@ export function OfferView({
   const { plans, isLoading, failure, retry } = plansRequest;
   const planState = usePlanState();
   const isCompact = useIsCompact();
+  const isTallWindow = useIsTallWindow();
   const footer = selectedPlan ? (
     <Button
       title={`Continue · ${formatPlanPrice(selectedPlan)}`}
@@ -48,6 +50,18 @@ export function OfferView({
     />
   ) : (
     failure && <Button title="Try again" onPress={retry} />
+  );
+  // On a short screen the plans come first, so that the selected one is in view of Continue.
+  const benefitsCard = (
+    <HeroCard>
+      <Row gap="lg">
+        {!isCompact && <AppLogo size={56} />}
+        <Text role="heading" variant="title" color="onHero">
+          Revise every topic
+        </Text>
+      </Row>
+      <PremiumBenefits />
+    </HeroCard>
   );
   return (
     <Screen header={header} footer={footer}>
@@ -64,15 +78,7 @@ export function OfferView({
           text="Your Premium has ended. Your progress is safe: choose a plan to carry on."
         />
       )}
-      <HeroCard>
-        <Row gap="lg">
-          {!isCompact && <AppLogo size={56} />}
-          <Text role="heading" variant="title" color="onHero">
-            Revise the whole syllabus
-          </Text>
-        </Row>
-        <PremiumBenefits />
-      </HeroCard>
+      {isTallWindow && benefitsCard}
       {isLoading && <LoadingState message="Getting prices" />}
       {selectedPlan && (
         <>
@@ -91,6 +97,7 @@ export function OfferView({
           </Text>
         </>
       )}
+      {!isTallWindow && benefitsCard}
       {manageButton}
     </Screen>
   );

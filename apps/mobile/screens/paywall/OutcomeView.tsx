@@ -1,8 +1,8 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { announceText } from '@/services/feedback';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { OUTCOME_TEXT, type Outcome } from '../account/outcomes';
 
 interface OutcomeViewProps {
@@ -24,9 +24,7 @@ export function OutcomeView({
 }: OutcomeViewProps): ReactElement {
   const { canRetry, icon, tone, title, message } = OUTCOME_TEXT[outcome];
 
-  useEffect(() => {
-    if (!isRetrying) announceText(`${title}. ${message}`);
-  }, [isRetrying, title, message]);
+  useAnnouncement(isRetrying ? null : `${title}. ${message}`);
 
   const footer = (
     <>

@@ -5,7 +5,7 @@ import { formatPrice } from '@/domain/format';
 export const PLAN_TEXT: Record<PlanId, { name: string; terms: string; period: string }> = {
   monthly: { name: 'Monthly', terms: 'Renews monthly. Cancel any time', period: 'a month' },
   yearly: { name: 'Yearly', terms: 'Renews yearly. Cancel any time', period: 'a year' },
-  lifetime: { name: 'Lifetime', terms: 'Pay once, keep it for good', period: 'once' },
+  lifetime: { name: 'Lifetime', terms: 'Pay once, keep it forever', period: 'once' },
 };
 
 /** Formats as "£3.99 a month". */

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import FlagIcon from 'react-native-heroicons/outline/FlagIcon';
 import LockClosedIcon from 'react-native-heroicons/solid/LockClosedIcon';
+import { ContentPicture } from '@/components/ContentPicture';
 import { EnglishToggle } from '@/components/EnglishToggle';
 import { FlagButton } from '@/components/question/FlagButton';
 import { TopicBadge } from '@/components/TopicBadge';
@@ -38,6 +39,7 @@ function FlaggedQuestion(props: { questionId: string; isLocked: boolean }): Reac
         <FlagButton questionId={question.id} />
       </Row>
       <Text>{question.stem}</Text>
+      {question.imageRef && <ContentPicture imageRef={question.imageRef} />}
       {props.isLocked && <Badge text="Premium" tone="neutral" icon={LockClosedIcon} />}
     </Card>
   );

@@ -89,6 +89,7 @@ export function PracticeQuestionScreen({
         shuffleSeed={attempt.id}
         chosenIndex={answer.chosenIndex}
         isRevealed={isRevealed}
+        isAnnounced
         onChoose={chooseOption}
       />
       {isRevealed && (

@@ -20,6 +20,7 @@ import { formatCount, formatPercent } from '@/domain/format';
 import { selectPracticeQuestions } from '@/domain/practice';
 import { getTopicProgress, isWeakQuestion } from '@/domain/questionStats';
 import { useIsPremium } from '@/hooks/useIsPremium';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { useLibrary } from '@/hooks/useLibrary';
 import { useOpenPaywall } from '@/hooks/useOpenPaywall';
 import { useProgress } from '@/hooks/useProgress';
@@ -40,6 +41,7 @@ export function PracticeSetupScreen({ route }: ScreenProps<'PracticeSetup'>): Re
   const isPremium = useIsPremium();
   const openPaywall = useOpenPaywall();
   const startPractice = useStartPractice();
+  const isTallWindow = useIsTallWindow();
   const [maxCount, setMaxCount] = useState(10);
   const [isWeakOnlyChosen, setIsWeakOnlyChosen] = useState(false);
 
@@ -69,15 +71,21 @@ export function PracticeSetupScreen({ route }: ScreenProps<'PracticeSetup'>): Re
   );
   return (
     <Screen header={<Header title="Practice" />} footer={footer}>
-      <Card style={styles.topicCard}>
-        <IconTile icon={getTopicIcon(topicId)} tone="solid" size={64} />
-        <Text role="heading" variant="question" isCentered>
+      {isTallWindow ? (
+        <Card style={styles.topicCard}>
+          <IconTile icon={getTopicIcon(topicId)} tone="solid" size={64} />
+          <Text role="heading" variant="question" isCentered>
+            {topic.name}
+          </Text>
+          <Text variant="caption" color="textSecondary" isCentered>
+            New questions come first. Each answer is explained as you go.
+          </Text>
+        </Card>
+      ) : (
+        <Text role="heading" variant="question">
           {topic.name}
         </Text>
-        <Text variant="caption" color="textSecondary" isCentered>
-          New questions come first. Each answer is explained as you go.
-        </Text>
-      </Card>
+      )}
       <StatTiles
         stats={[
           {

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import CheckBadgeIcon from 'react-native-heroicons/outline/CheckBadgeIcon';
 import { ResumePracticeRow } from '@/components/ResumePracticeRow';
 import { TabHeader } from '@/components/TabHeader';
+import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListScreen } from '@/components/ui/Screen';
@@ -42,18 +43,21 @@ export function TopicListScreen(): ReactElement {
   const listHeader = (
     <Column gap="sm">
       <ResumePracticeRow />
-      <ChipGroup<TopicFilter | 'flagged'>
+      <ChipGroup<TopicFilter>
         label="Show"
         choices={[
           { value: 'all', title: 'All topics' },
           { value: 'weak', title: `Weak areas · ${weakRows.length}` },
-          { value: 'flagged', title: `Flagged · ${flagCount}` },
         ]}
         selectedValue={filter}
-        onSelect={(value) =>
-          value === 'flagged' ? navigation.navigate('FlaggedQuestions') : setFilter(value)
-        }
-      />
+        onSelect={setFilter}
+      >
+        <Chip
+          role="link"
+          label={`Flagged · ${flagCount}`}
+          onPress={() => navigation.navigate('FlaggedQuestions')}
+        />
+      </ChipGroup>
     </Column>
   );
   return (

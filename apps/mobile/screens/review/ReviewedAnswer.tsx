@@ -38,12 +38,14 @@ export function ReviewedAnswer({
       {hasCorrectOptionChanged && (
         <Notice text="We corrected this question after you answered it. Your score stays as it was." />
       )}
+      {chosenIndex === null && <Notice text="You didn’t answer this one." />}
       <QuestionTopicRow question={question} shuffleSeed={attemptId} />
       <QuestionCard
         question={question}
         shuffleSeed={attemptId}
         chosenIndex={chosenIndex}
         isRevealed
+        isAnnounced
       />
       <ExplanationCard question={question} chosenIndex={chosenIndex} />
     </>

@@ -24,7 +24,7 @@ export function SearchSuggestions({ onSelect }: { onSelect(query: string): void 
           Look anything up
         </Text>
         <Text variant="caption" color="textSecondary">
-          Questions, chapters and signs. Spelling needn’t be perfect.
+          Questions, chapters and signs. Spelling mistakes are OK.
         </Text>
       </Column>
       <Row gap="sm" style={styles.suggestions}>

@@ -9,7 +9,6 @@ import { StatTiles, type Stat } from '@/components/ui/StatTiles';
 import { useServices } from '@/contexts/AppContext';
 import { formatLongDate, formatNumber } from '@/domain/format';
 import type { HistorySummary } from '@/domain/history';
-import { announceText } from '@/services/feedback';
 import {
   MAX_PROGRESS_FILE_MEGABYTES,
   type ImportFailure,
@@ -21,7 +20,7 @@ import { ReplaceProgressSheet } from './ReplaceProgressSheet';
 const FAILURE_MESSAGES: Record<ImportFailure | 'unreadable', string> = {
   tooLarge: `That file is over ${MAX_PROGRESS_FILE_MEGABYTES} MB, so it’s too large to import.`,
   wrongType:
-    'That isn’t a progress file as the app saved it. Choose the file from Export progress.',
+    'That isn’t a Hardhat Ready progress file. Choose the file from Export progress, unchanged.',
   newerVersion: 'That file is from a newer version. Update the app and try again.',
   damaged: 'That file is damaged. Export it again from your old phone.',
   unreadable: 'We couldn’t open that file. Save it to this phone and try again.',
@@ -52,9 +51,7 @@ export function ImportProgressRow(): ReactElement {
       .catch(() => 'unreadable' as const);
     setIsBusy(false);
     if (typeof result !== 'string') return setPreview(result);
-    const text = `${FAILURE_MESSAGES[result]} Nothing was changed.`;
-    setErrorText(text);
-    announceText(text);
+    setErrorText(`${FAILURE_MESSAGES[result]} Nothing was changed.`);
   }
 
   return (

@@ -11,6 +11,7 @@ import { OFFLINE_MESSAGE } from '@/constants/messages';
 import { useServices } from '@/contexts/AppContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ScreenProps } from '@/navigation/routes';
 
 type PageState = 'checking' | 'loading' | 'loaded' | 'offline' | 'failed';
@@ -32,7 +33,9 @@ export function WebPageScreen({ route }: ScreenProps<'WebPage'>): ReactElement {
   const [pageState, setPageState] = useState<PageState>('checking');
   const [canGoBack, setCanGoBack] = useState(false);
   const pageRef = useRef<WebView>(null);
+  const failure = pageState === 'offline' || pageState === 'failed' ? FAILURES[pageState] : null;
 
+  useAnnouncement(failure && `${failure.title}. ${failure.message}`);
   useAndroidBack(pageState === 'loaded' && canGoBack, () => pageRef.current?.goBack());
 
   useEffect(() => {
@@ -51,11 +54,11 @@ export function WebPageScreen({ route }: ScreenProps<'WebPage'>): ReactElement {
   }
 
   const header = <Header title={title} exit="close" />;
-  if (pageState === 'offline' || pageState === 'failed') {
+  if (failure) {
     return (
       <Screen header={header}>
         <EmptyState
-          {...FAILURES[pageState]}
+          {...failure}
           tone="warning"
           action={{ title: 'Try again', onPress: () => setPageState('checking') }}
         />

@@ -29,7 +29,9 @@ export function TestDayCard({ title, icon, points }: TestDaySection): ReactEleme
       </Row>
       {points.map((point) => (
         <Column key={point.title} gap="xs" style={[styles.point, { borderColor: colors.border }]}>
-          <Text variant="bodyStrong">{point.title}</Text>
+          <Text role="heading" variant="bodyStrong">
+            {point.title}
+          </Text>
           <Text color="textSecondary">{point.text}</Text>
         </Column>
       ))}

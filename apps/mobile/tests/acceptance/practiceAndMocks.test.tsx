@@ -62,7 +62,7 @@ test('acceptance check 6: topic 10 opens the Paywall for a free user', async () 
 
   await pressControl('General Responsibilities, 50 questions, Locked');
 
-  expect(screen.getByRole('heading', { name: 'Revise the whole syllabus' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Revise every topic' })).toBeOnTheScreen();
 });
 
 test('acceptance check 9: offline practice shows explanations and updates statistics', async () => {

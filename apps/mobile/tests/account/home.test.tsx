@@ -57,7 +57,7 @@ describe('the ad banner', () => {
   test('opens the Paywall for a free user', async () => {
     await renderApp();
     await pressControl(/^Ad: /);
-    expect(screen.getByRole('heading', { name: 'Revise the whole syllabus' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Revise every topic' })).toBeOnTheScreen();
   });
 
   test('is absent for a premium user', async () => {

@@ -93,7 +93,7 @@ test.each([
   ['cancelled', 'Payment cancelled'],
   ['refused', 'Payment declined'],
   ['expired', 'Your plan has ended'],
-  ['slow', 'No answer yet'],
+  ['slow', 'No reply yet'],
 ])('shows the outcome of a %s purchase', async (billingResult, expectedHeading) => {
   const app = await openPaywall({ plan: 'none' });
   await setDevSettings(app, { billingResult });

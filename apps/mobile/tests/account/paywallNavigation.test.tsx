@@ -28,7 +28,7 @@ describeHardwareBack(() => {
 
     await pressHardwareBack();
 
-    expectHeading('Revise the whole syllabus');
+    expectHeading('Revise every topic');
   });
 
   test('returns from a declined payment to the plans', async () => {
@@ -38,7 +38,7 @@ describeHardwareBack(() => {
 
     await pressHardwareBack();
 
-    expectHeading('Revise the whole syllabus');
+    expectHeading('Revise every topic');
   });
 
   test('closes the Paywall from the plans', async () => {

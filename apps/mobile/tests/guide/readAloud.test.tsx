@@ -104,7 +104,7 @@ describe('practice', () => {
 
     await pressControl('Read more, Locked');
 
-    expect(screen.getByRole('heading', { name: 'Revise the whole syllabus' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Revise every topic' })).toBeOnTheScreen();
   });
 });
 

@@ -12,7 +12,7 @@ import {
 } from '../support/guideActions';
 import { advanceTime, openTab, pressControl, renderApp, restartApp } from '../support/renderApp';
 
-const PAYWALL_HEADING = { name: 'Revise the whole syllabus' };
+const PAYWALL_HEADING = { name: 'Revise every topic' };
 const SECOND_CHAPTER = /^Ladders and stepladders, /;
 
 async function renderChapter(prepare) {
@@ -165,7 +165,7 @@ describe('highlights', () => {
 
     await pressControl('Delete highlight: Falls kill.');
     await pressControl('Delete');
-    await pressControl('Back to reading');
+    await pressControl('Go back');
 
     expect(getHighlightedTexts()).toEqual([]);
   });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import * as textModule from '@/components/ui/Text';
+import { createGuideDevice, selectRomanian } from '../support/guideActions';
 import { advanceTime, openTab, pressControl, renderApp } from '../support/renderApp';
 import { chooseAnswer, startMock, submitMock } from '../support/screenActions';
 import { answerMockQuestions, completeFreeMock, startFreeMock } from '../support/storeActions';
@@ -47,7 +48,7 @@ test('a locked exam opens the Paywall', async () => {
   await renderApp();
   await openTab('Mocks');
   await pressControl('Mock exam 2, Not taken yet, Locked');
-  expect(screen.getByRole('heading', { name: 'Revise the whole syllabus' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Revise every topic' })).toBeOnTheScreen();
 });
 
 test('the navigator opens the chosen question', async () => {
@@ -69,8 +70,8 @@ test('submitting asks first with the unanswered and flagged counts', async () =>
 });
 
 test.each([
-  ['Resume', 'All questions, 50/50 answered'],
-  ['Abandon it and start new', 'All questions, 0/50 answered'],
+  ['Resume', 'All questions, 50 done'],
+  ['Abandon it and start new', 'All questions, 0 done'],
 ])('starting another mock and choosing "%s" shows "%s"', async (choice, expectedLabel) => {
   await renderApp({ plan: 'lifetime', prepare: leaveMockWith48Correct });
   await openTab('Mocks');
@@ -83,7 +84,7 @@ test('the result gives the score of each topic', async () => {
   await renderApp({ prepare: leaveMockWith48Correct });
   await pressControl(/^Resume mock exam/);
   await submitMock();
-  expect(screen.getByLabelText('Behavioural Case Studies: 4 of 6')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Behavioural Case Studies: 4 of 6, Locked')).toBeOnTheScreen();
 });
 
 test('review can step through the wrong answers only', async () => {
@@ -102,4 +103,23 @@ test('buying from a locked exam offers to start that exam', async () => {
   await pressControl(/^Mock exam 2, /);
   await pressControl(/^Continue/);
   expect(screen.getByRole('heading', { name: 'Mock exam 2' })).toBeOnTheScreen();
+});
+
+test('a topic in the result opens its practice', async () => {
+  await renderApp({ plan: 'lifetime', prepare: leaveMockWith48Correct });
+  await pressControl(/^Resume mock exam/);
+  await submitMock();
+
+  await pressControl(/^Working at Height: /);
+
+  expect(screen.getByRole('button', { name: 'Start 10 questions' })).toBeOnTheScreen();
+});
+
+test('Show translation says so when the question has no translation', async () => {
+  await renderApp({ device: createGuideDevice(), prepare: selectRomanian });
+  await startMock();
+
+  await pressControl('Show translation');
+
+  expect(screen.getByText(/^No translation for this question yet/)).toBeOnTheScreen();
 });

@@ -13,7 +13,7 @@ async function openLanguageScreen(device = createPackDevice()) {
 test('labels a translation as model-translated', async () => {
   await openLanguageScreen();
 
-  expect(screen.getByText('Romanian · Model-translated')).toBeOnTheScreen();
+  expect(screen.getByText('Romanian · Translated by an AI model')).toBeOnTheScreen();
 });
 
 test('shows the download size from the manifest', async () => {
@@ -79,7 +79,7 @@ test('completes an interrupted download after a restart, with no tap', async () 
 test('downloads a language that is only in the manifest when it is selected', async () => {
   await openLanguageScreen(createPackDevice([LITHUANIAN_PACK]));
 
-  await pressControl('Lietuvių, Model-translated', 'radio');
+  await pressControl('Lietuvių, Translated by an AI model', 'radio');
 
   expect(screen.getByRole('button', { name: 'Delete Lietuvių' })).toBeOnTheScreen();
 });
@@ -104,4 +104,21 @@ test('returns to English when the language in use is deleted', async () => {
   await pressControl('Delete download');
 
   expect(screen.getByRole('radio', { name: /^English/ })).toBeChecked();
+});
+
+test('Download selects the language when English is selected', async () => {
+  await openLanguageScreen();
+
+  await pressControl('Download Română');
+
+  expect(screen.getByRole('radio', { name: /^Română/ })).toBeChecked();
+});
+
+test('Download keeps another translation selected', async () => {
+  await openLanguageScreen(createPackDevice([createTranslationPack(), LITHUANIAN_PACK]));
+  await pressControl(/^Română/, 'radio');
+
+  await pressControl('Download Lietuvių');
+
+  expect(screen.getByRole('radio', { name: /^Română/ })).toBeChecked();
 });

@@ -130,6 +130,6 @@ describe('fresh mock', () => {
 
     await pressControl(/^Fresh mock, .*, Locked$/);
 
-    expect(screen.getByRole('heading', { name: 'Revise the whole syllabus' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Revise every topic' })).toBeOnTheScreen();
   });
 });

@@ -99,3 +99,10 @@ test('a flagged set leaves out locked questions', async () => {
   await openMenuItem('Flagged questions');
   expect(screen.getByRole('button', { name: 'Practise 1 question' })).toBeOnTheScreen();
 });
+
+test('a tap on the title of a switch toggles it', async () => {
+  await renderApp({ prepare: answerSevenOfTen });
+  await openSetup();
+  fireEvent.press(screen.getByText('Weak questions only'));
+  expect(screen.getByRole('button', { name: 'Start 3 questions' })).toBeOnTheScreen();
+});

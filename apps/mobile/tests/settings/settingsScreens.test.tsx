@@ -85,7 +85,9 @@ test('importing another kind of file names the cause', async () => {
   app.services.fileTransfer.text = 'name,hours\n';
   await openMenuItem('Settings');
   await pressControl(/^Import progress/);
-  expect(screen.getByRole('alert', { name: /isn’t a progress file/ })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('alert', { name: /isn’t a Hardhat Ready progress file/ }),
+  ).toBeOnTheScreen();
 });
 
 test.each([

@@ -34,7 +34,7 @@ test('a kill during a mock keeps the answers', async () => {
   await restartApp(app);
   await pressControl(/^Resume mock exam/);
 
-  expect(screen.getByRole('button', { name: 'All questions, 2/50 answered' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'All questions, 2 done' })).toBeOnTheScreen();
 });
 
 test('a kill during a mock keeps the deadline', async () => {

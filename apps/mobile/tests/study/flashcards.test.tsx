@@ -115,7 +115,7 @@ test('the deck list shows the counts after going back', async () => {
 
   await pressControl('Back');
 
-  const name = 'Working at Height, 50 cards · 20 free, 2 know, 1 learning';
+  const name = 'Working at Height, 50 cards · 20 free, 2 known, 1 learning';
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 });
 

@@ -73,7 +73,7 @@ test('the calendar goes back to the previous month', async () => {
 test('a past mock reopens its result', async () => {
   await openWithMockScores([30, 45]);
 
-  await pressControl('30 out of 50, Mock exam 1 · Sun 10 Jan, Fail');
+  await pressControl('30 out of 50, Mock exam 1 · 10 Jan 2027, Fail');
 
   expect(screen.getByRole('img', { name: '30 out of 50' })).toBeOnTheScreen();
 });

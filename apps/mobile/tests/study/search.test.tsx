@@ -69,7 +69,7 @@ test('a locked question opens the Paywall', async () => {
 
   await pressControl(`${LOCKED_ROW_NAME}, Locked`);
 
-  expect(screen.getByRole('heading', { name: 'Revise the whole syllabus' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Revise every topic' })).toBeOnTheScreen();
 });
 
 test('unlocks the results when premium starts', async () => {

@@ -7,6 +7,10 @@ import { Text } from '@/components/ui/Text';
 import { getHiddenHazards, type SceneSearch } from '@/domain/games/hazardSpot';
 import { useTranslate } from '@/hooks/useTranslate';
 
+export function getHazardPrompt({ label }: Hazard): string {
+  return `You notice: ${label}. Which advice fits?`;
+}
+
 interface DescribedSceneProps {
   search: SceneSearch;
   onChoose(hazard: Hazard): void;
@@ -22,7 +26,7 @@ export function DescribedScene({ search, onChoose }: DescribedSceneProps): React
       {hazard && (
         <>
           <Text role="heading" variant="question">
-            {`You notice: ${translate(hazard).label}. Which advice fits?`}
+            {getHazardPrompt(translate(hazard))}
           </Text>
           <Column role="radiogroup" aria-label="Advice" gap="sm">
             {search.adviceOptions[hazard.id]?.map((option, index) => (

@@ -18,7 +18,7 @@ import { Feedback, type FeedbackProps } from '../round/Feedback';
 import type { BoardProps } from '../round/gameDefinition';
 import { LifeRow } from '../round/LifeRow';
 import { StatusStrip } from '../round/StatusStrip';
-import { DescribedScene } from './DescribedScene';
+import { DescribedScene, getHazardPrompt } from './DescribedScene';
 import { HazardChecklist } from './HazardChecklist';
 import { ScenePicture } from './ScenePicture';
 
@@ -39,7 +39,11 @@ function getFeedback(round: HazardSpotRound, translate: TranslateFunction): Feed
       text: round.isDescribed ? undefined : 'Tap a red ring to see why it is unsafe.',
     };
   }
-  if (wrongTaps.length > 0) return { tone: 'error', title: 'Nothing wrong there' };
+  if (wrongTaps.length > 0) {
+    const lifeCount = MAX_MISTAKES_PER_SCENE - search.mistakeCount;
+    const text = `${lifeCount} ${lifeCount === 1 ? 'life' : 'lives'} left`;
+    return { tone: 'error', title: 'No hazard there', text };
+  }
   const action = round.isDescribed ? 'Work through' : 'Tap the';
   return { tone: 'primary', title: `${action} ${formatCount(hiddenCount, 'hazard')}` };
 }
@@ -48,7 +52,10 @@ export function HazardSpotBoard({ round, updateRound }: BoardProps<HazardSpotRou
   const translate = useTranslate();
   const search = getCurrentSearch(round);
   const { scene, hazards, foundHazards, mistakeCount } = search;
-  const isSceneOver = getHiddenHazards(search).length === 0;
+  const [nextHazard] = getHiddenHazards(search);
+  const isSceneOver = !nextHazard;
+  const prompt =
+    round.isDescribed && nextHazard ? getHazardPrompt(translate(nextHazard)) : undefined;
   const isLastScene = round.searchIndex === round.searches.length - 1;
 
   const strip = (
@@ -64,7 +71,7 @@ export function HazardSpotBoard({ round, updateRound }: BoardProps<HazardSpotRou
   );
   const footer = (
     <>
-      <Feedback {...getFeedback(round, translate)} />
+      <Feedback {...getFeedback(round, translate)} prompt={prompt} />
       {isSceneOver && (
         <Button
           title={isLastScene ? 'See results' : 'Next scene'}

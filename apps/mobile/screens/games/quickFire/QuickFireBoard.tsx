@@ -46,7 +46,8 @@ export function QuickFireBoard({ round, updateRound }: BoardProps<QuickFireRound
     <>
       <Feedback
         tone="error"
-        title={`${verdict}. Answer: ${getAnswerText(translatedQuestion)}`}
+        title={`${verdict}. The answer is:`}
+        answer={getAnswerText(translatedQuestion)}
         text={explanation}
       />
       <Button

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import CheckCircleIcon from 'react-native-heroicons/solid/CheckCircleIcon';
 import LightBulbIcon from 'react-native-heroicons/solid/LightBulbIcon';
@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { announceText } from '@/services/feedback';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 const ICONS = { primary: LightBulbIcon, success: CheckCircleIcon, error: XCircleIcon };
 /** Longer feedback scrolls, so that the board stays in view. */
@@ -18,15 +18,26 @@ const MAX_FONT_SCALE = 1.5;
 export interface FeedbackProps {
   tone: keyof typeof ICONS;
   title: string;
+  /** The right answer, after a wrong one. */
+  answer?: string;
   text?: string;
   ruleCitation?: string;
+  /** Announced last, when the board shows a new prompt together with this feedback. */
+  prompt?: string;
 }
 
 /** A hint or verdict for a board's footer. It is announced when it changes. */
-export function Feedback({ tone, title, text, ruleCitation }: FeedbackProps): ReactElement {
+export function Feedback({
+  tone,
+  title,
+  answer,
+  text,
+  ruleCitation,
+  prompt,
+}: FeedbackProps): ReactElement {
   const { height } = useWindowDimensions();
-  const announcement = text ? `${title}. ${text}` : title;
-  useEffect(() => announceText(announcement), [announcement]);
+  const announcement = [title, answer, text, prompt].filter(Boolean).join('. ');
+  useAnnouncement(announcement);
   return (
     <ScrollView
       key={announcement}
@@ -40,6 +51,11 @@ export function Feedback({ tone, title, text, ruleCitation }: FeedbackProps): Re
           {title}
         </Text>
       </Row>
+      {answer && (
+        <Text variant="bodyStrong" color="success" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {answer}
+        </Text>
+      )}
       {text && (
         <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {text}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import PauseCircleIcon from 'react-native-heroicons/solid/PauseCircleIcon';
 import PlayIcon from 'react-native-heroicons/solid/PlayIcon';
@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS } from '@/constants/theme';
 import { formatCount } from '@/domain/format';
 import type { GameId } from '@/domain/gameRun';
-import { announceText } from '@/services/feedback';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { GameBanner } from '../GameBanner';
 import { GAME_INFO } from '../gameInfo';
 import { StepList } from './StepList';
@@ -27,7 +27,7 @@ interface PauseViewProps {
 /** Replaces the board, so that a pause gives no reading time. */
 export function PauseView({ gameId, score, onResume, onRestart }: PauseViewProps): ReactElement {
   const navigation = useNavigation();
-  useEffect(() => announceText('Paused'), []);
+  useAnnouncement('Paused');
   const footer = (
     <>
       <Row gap="sm">

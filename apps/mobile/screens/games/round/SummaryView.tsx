@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import BoltIcon from 'react-native-heroicons/solid/BoltIcon';
 import CheckCircleIcon from 'react-native-heroicons/solid/CheckCircleIcon';
@@ -22,7 +22,7 @@ import { MOTION_DURATION_MS, RADIUS } from '@/constants/theme';
 import { useServices } from '@/contexts/AppContext';
 import { formatCount, formatNumber } from '@/domain/format';
 import { countAnswers, countStars, MAX_STAR_COUNT, type Tally } from '@/domain/games/round';
-import { announceText } from '@/services/feedback';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { GameResult } from '@/stores/gameSessionStore';
 import { GameBanner } from '../GameBanner';
 import { GAME_INFO } from '../gameInfo';
@@ -77,10 +77,7 @@ export function SummaryView({
     { icon: CheckCircleIcon, color: 'success', value: `${tally.correctCount}`, title: 'Right' },
   ];
 
-  useEffect(
-    () => announceText(`Round over. ${scoreLabel}, ${xpEarned} XP.`),
-    [scoreLabel, xpEarned],
-  );
+  useAnnouncement(`Round over. ${scoreLabel}, ${xpEarned} XP.`);
 
   function runFooterAction(action: () => void): void {
     if (Math.abs(clock.now() - playedAt) >= FOOTER_DELAY_MS) action();

@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
 import type { Tally } from '@/domain/games/round';
-import { announceText } from '@/services/feedback';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 /**
  * Announces `prompt` to screen readers, unless it is null. A right answer shows the next prompt
@@ -8,7 +7,5 @@ import { announceText } from '@/services/feedback';
  */
 export function usePromptAnnouncement(prompt: string | null, tally: Tally): void {
   const verdict = tally.comboLength > 0 ? 'Right. ' : '';
-  useEffect(() => {
-    if (prompt !== null) announceText(verdict + prompt);
-  }, [verdict, prompt]);
+  useAnnouncement(prompt === null ? null : verdict + prompt);
 }

@@ -13,6 +13,7 @@ import {
   type FillInRound,
   type RuleToken,
 } from '@/domain/games/ruleFillIn';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { TopicEmblem } from '../round/TopicEmblem';
 import { RuleBlank } from './RuleBlank';
@@ -29,8 +30,12 @@ export function RuleSentence({ rule, round, onClearBlank }: RuleSentenceProps): 
   const wordVariant = useIsTallWindow() ? 'question' : 'heading';
   const tileTexts = getTileTexts(rule);
   const blankTexts = round.blankTiles.map((tile) => (tile === null ? undefined : tileTexts[tile]));
-  const spokenTexts = blankTexts.map((text) => text ?? 'blank');
+  const spokenSentence = fillRuleText(
+    rule,
+    blankTexts.map((text) => text ?? 'blank'),
+  );
   const nextBlankIndex = findNextBlank(round, rule.text);
+  useAnnouncement(round.isRevealed ? null : spokenSentence);
 
   function renderToken(token: RuleToken, tokenIndex: number): ReactElement {
     if ('word' in token) {
@@ -55,7 +60,7 @@ export function RuleSentence({ rule, round, onClearBlank }: RuleSentenceProps): 
 
   return (
     <Card style={styles.card}>
-      <View accessible role="heading" aria-label={fillRuleText(rule, spokenTexts)}>
+      <View accessible role="heading" aria-label={spokenSentence}>
         <TopicEmblem gameId="ruleFillIn" topicId={rule.topicId} />
       </View>
       <Row gap="none" style={styles.sentence}>

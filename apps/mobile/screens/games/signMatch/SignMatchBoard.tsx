@@ -30,7 +30,7 @@ function getFeedback({ lastPair }: SignMatchRound, translate: TranslateFunction)
   const { id, meaning } = translate(lastPair.sign);
   return id === lastPair.meaningId
     ? { tone: 'success', title: `Matched: ${meaning}` }
-    : { tone: 'error', title: `No, it means: ${meaning}` };
+    : { tone: 'error', title: 'No, it means:', answer: meaning };
 }
 
 export function SignMatchBoard({ round, updateRound }: BoardProps<SignMatchRound>): ReactElement {

@@ -49,9 +49,10 @@ export function KitBox({
   const artworkSize = (isTallWindow ? 60 : 28) + (isExpanded ? 20 : 0);
   const title = getBoxTitle(isWorn);
   const entries = sortedEntries.filter(({ placement }) => placement.isWorn === isWorn);
+  const itemNames = entries.map(({ item }) => translate(item).name);
   return (
     <Touchable
-      label={title}
+      label={isExpanded ? `${title}: ${itemNames.join(', ')}` : title}
       disabled={!isEnabled}
       onPress={onPress}
       style={[

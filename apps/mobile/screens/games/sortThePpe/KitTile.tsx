@@ -10,6 +10,7 @@ import { ARTWORK_COLORS } from '@/constants/gameColors';
 import { FIXED_AREA_FONT_SCALE, MOTION_DURATION_MS, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Point } from '@/domain/point';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 /** Less than a scroll view's touch slop, so that a drag starts before a scroll does. */
 const ACTIVATION_DISTANCE = 6;
@@ -37,6 +38,7 @@ export function KitTile({
   onDrop,
 }: KitTileProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = useIsCompact() ? 1 : FIXED_AREA_FONT_SCALE;
   const [position, setPosition] = useState<Point>({ x: 0, y: 0 });
   const touchOrigin = useSharedValue({ x: 0, y: 0 });
   const translateX = useSharedValue(0);
@@ -88,7 +90,7 @@ export function KitTile({
             ]}
           >
             <Artwork imageId={imageId} style={[styles.artwork, { height: artworkHeight }]} />
-            <Text variant="smallStrong" maxFontSizeMultiplier={FIXED_AREA_FONT_SCALE} isCentered>
+            <Text variant="smallStrong" maxFontSizeMultiplier={maxFontScale} isCentered>
               {name}
             </Text>
           </TouchableCard>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/constants/theme';
+import { FIXED_AREA_FONT_SCALE, SPACING } from '@/constants/theme';
 import { getItemAt } from '@/domain/collections';
 import {
   PPE_SCORING,
@@ -24,7 +24,7 @@ import { KitTile } from './KitTile';
 
 function getFeedback(round: PpeRound, translate: TranslateFunction): FeedbackProps {
   const entry = round.sortedEntries.at(-1);
-  if (!entry) return { tone: 'primary', title: 'Drag an item into a box' };
+  if (!entry) return { tone: 'primary', title: 'Tap an item, then a box, or drag it' };
   const { isWorn, reason } = translate(entry.placement);
   const answer = `${translate(entry.item).name}: ${getBoxTitle(isWorn).toLowerCase()}`;
   return round.missedEntries.includes(entry)
@@ -64,7 +64,10 @@ export function PpeBoard({ round, updateRound }: BoardProps<PpeRound>): ReactEle
   );
   const footer = (
     <>
-      <Feedback {...getFeedback(round, translate)} />
+      <Feedback
+        {...getFeedback(round, translate)}
+        prompt={sortedEntries.length === 0 ? description : undefined}
+      />
       {unsortedEntries.length === 0 && (
         <Button
           title={kitIndex === kits.length - 1 ? 'See results' : 'Next job'}
@@ -75,7 +78,11 @@ export function PpeBoard({ round, updateRound }: BoardProps<PpeRound>): ReactEle
   );
   return (
     <Screen header={strip} footer={footer} contentKey={job.id}>
-      <Text role="heading" variant={isTallWindow ? 'heading' : 'captionStrong'}>
+      <Text
+        role="heading"
+        variant={isTallWindow ? 'heading' : 'captionStrong'}
+        maxFontSizeMultiplier={FIXED_AREA_FONT_SCALE}
+      >
         {description}
       </Text>
       {unsortedEntries.length > 0 && (
