@@ -34,6 +34,18 @@ describe('today’s plan', () => {
     expect(screen.getByText('2 of 20')).toBeOnTheScreen();
   });
 
+  test('answers count on the day of the time zone that the phone has moved to', async () => {
+    const app = await renderApp();
+    app.devSettings.setState({ timeZone: 'Pacific/Kiritimati' });
+    await backgroundApp(app, 1000);
+    await pressControl('Today’s plan · 20 questions');
+
+    await chooseAnswer(app, 'practice', true);
+    await pressControl('Close');
+
+    expect(screen.getByRole('button', { name: 'Today’s plan · 19 left' })).toBeOnTheScreen();
+  });
+
   test('a finished plan offers 10 more questions', async () => {
     await renderApp({ prepare: practiseTopics(1, 20) });
 
