@@ -8,8 +8,8 @@ test('a short value is padded past 1,024 characters on iOS only', async () => {
   expect(await AsyncStorage.getItem('flags')).toHaveLength({ ios: 1025, android: 3 }[Platform.OS]);
 });
 
-test('a short value parses to what was stored', async () => {
+test('a short value is read back without padding', async () => {
   await deviceKeyValueStore.setItem('flags', '[1]');
 
-  expect(JSON.parse(await deviceKeyValueStore.getItem('flags'))).toEqual([1]);
+  expect(await deviceKeyValueStore.getItem('flags')).toBe('[1]');
 });
