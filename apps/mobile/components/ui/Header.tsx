@@ -45,9 +45,7 @@ export function Header({ title, exit = 'back', children, actions }: HeaderProps)
             <Text
               role="heading"
               variant="heading"
-              numberOfLines={2}
-              adjustsFontSizeToFit
-              minimumFontScale={0.75}
+              numberOfLines={3}
               maxFontSizeMultiplier={FIXED_AREA_FONT_SCALE}
             >
               {title}

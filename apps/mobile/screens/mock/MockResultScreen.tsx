@@ -7,6 +7,7 @@ import { FinishedAttemptLoader } from '@/components/FinishedAttemptLoader';
 import { PassBadge } from '@/components/PassBadge';
 import { ScoreCard } from '@/components/ScoreCard';
 import { Button } from '@/components/ui/Button';
+import { Deferred } from '@/components/ui/Deferred';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -74,7 +75,9 @@ function MockResultView({ attempt, sequenceNumber }: MockResultViewProps): React
           { icon: XCircleIcon, color: 'error', value: String(total - score), title: 'To review' },
         ]}
       />
-      <TopicBreakdown attempt={attempt} />
+      <Deferred>
+        <TopicBreakdown attempt={attempt} />
+      </Deferred>
     </Screen>
   );
 }
