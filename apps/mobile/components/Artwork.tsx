@@ -26,7 +26,8 @@ export const Artwork = memo(function Artwork({
       aria-label={label}
       style={style}
     >
-      <SvgXml xml={content.loadSvg(imageId)} width="100%" height="100%" />
+      {/* On iOS, a reused node keeps the attributes that the next drawing omits. */}
+      <SvgXml key={imageId} xml={content.loadSvg(imageId)} width="100%" height="100%" />
     </View>
   );
 });

@@ -27,6 +27,8 @@ export function StorageAlert(): ReactElement | null {
     ? { title: 'Retry', onPress: () => void storage.flush() }
     : { title: 'OK', onPress: dismissUnreadableValue };
   const barStyle = {
+    // The bar covers the bottom inset that the screen above it reserves.
+    marginTop: -insets.bottom,
     paddingBottom: insets.bottom,
     backgroundColor: colors.errorSurface,
     borderColor: colors.error,

@@ -30,6 +30,8 @@ function createBrowserStandIns(deviceServices: Services): Partial<Services> {
     DateTimePicker: BrowserDateTimePicker,
     MeasuredText: BrowserMeasuredText,
     WebPage: BrowserWebPage,
+    // react-native-web has no `Appearance.setColorScheme`.
+    setColorScheme: () => {},
     fileTransfer: browserFileTransfer,
     reminders: new FakeReminderScheduler(),
     speech: createBrowserSpeech(deviceServices.speech),

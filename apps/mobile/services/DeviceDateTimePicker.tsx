@@ -1,5 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
@@ -37,6 +38,12 @@ export function DeviceDateTimePicker({
       themeVariant={themeName}
       onValueChange={changeValue}
       onDismiss={dismissDialog}
+      style={styles.wheels}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The iOS view takes its intrinsic width and does not stretch.
+  wheels: { alignSelf: 'center', maxWidth: '100%' },
+});

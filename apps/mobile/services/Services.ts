@@ -1,6 +1,6 @@
 import type { BundledContent } from '@hardhat-ready/content';
 import type { ComponentType } from 'react';
-import type { TextProps } from 'react-native';
+import type { ColorSchemeName, TextProps } from 'react-native';
 import type { KeyValueStore } from '@/storage/KeyValueStore';
 import type { AccountServices } from './account/accountServices';
 import type { AdProvider } from './ads';
@@ -33,4 +33,6 @@ export interface Services extends AccountServices {
   WebPage: ComponentType<WebPageProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   getFontScale(): number;
+  /** Themes what the platform draws: pickers, the keyboard and share sheets. */
+  setColorScheme(scheme: ColorSchemeName): void;
 }

@@ -1,5 +1,5 @@
 import { bundledContent } from '@hardhat-ready/content/bundle';
-import { PixelRatio, Text } from 'react-native';
+import { Appearance, PixelRatio, Text } from 'react-native';
 import { createDeviceAccountServices } from './account/accountServices';
 import { premiumAdProvider } from './ads';
 import { systemClock } from './clock';
@@ -33,5 +33,6 @@ export function createDeviceServices(apiBaseUrl: string): Services {
     WebPage: DeviceWebPage,
     DateTimePicker: DeviceDateTimePicker,
     getFontScale: () => PixelRatio.getFontScale(),
+    setColorScheme: (scheme) => Appearance.setColorScheme(scheme),
   };
 }

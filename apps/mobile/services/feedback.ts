@@ -1,5 +1,5 @@
 import * as Haptics from 'expo-haptics';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 export type ToastType = 'success' | 'error' | 'info';
@@ -8,7 +8,12 @@ export type ToastType = 'success' | 'error' | 'info';
 function ignoreRejection(): void {}
 
 export function playTapHaptic(): void {
-  Haptics.selectionAsync().catch(ignoreRejection);
+  // On Android, `selectionAsync` runs the vibrator for 50 ms and ignores the touch feedback setting.
+  const playback =
+    Platform.OS === 'android'
+      ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Clock_Tick)
+      : Haptics.selectionAsync();
+  playback.catch(ignoreRejection);
 }
 
 export function playResultHaptic(isSuccess: boolean): void {

@@ -27,3 +27,20 @@ test('a hidden tab has the new theme when it is selected', async () => {
 
   expect(screen.getByText('Mock exam 1')).toHaveStyle(DARK_TEXT_STYLE);
 });
+
+test('the chosen theme is applied to the platform’s own views', async () => {
+  const { services } = await renderApp();
+
+  await switchToDarkTheme();
+
+  expect(services.setColorScheme).toHaveBeenLastCalledWith('dark');
+});
+
+test('the System theme removes the override', async () => {
+  const { services } = await renderApp();
+  await switchToDarkTheme();
+
+  await pressControl('System', 'radio');
+
+  expect(services.setColorScheme).toHaveBeenLastCalledWith('unspecified');
+});

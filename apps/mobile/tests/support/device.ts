@@ -56,6 +56,7 @@ export function createDevice({
     WebPage: () => null,
     DateTimePicker: DeviceDateTimePicker,
     getFontScale: () => 1,
+    setColorScheme: jest.fn(),
     ...serviceOverrides,
   };
   return { storageBackend, devSettings, services };

@@ -47,8 +47,11 @@ export function KitTile({
     .withTestId(`drag-${imageId}`)
     .enabled(!isSorted)
     .minDistance(ACTIVATION_DISTANCE)
-    .onBegin(({ x, y }) => touchOrigin.set({ x: position.x + x, y: position.y + y }))
-    .onStart(() => scheduleOnRN(onSelect))
+    .onStart(({ x, y }) => {
+      // The translation restarts from 0 when the pan activates.
+      touchOrigin.set({ x: position.x + x, y: position.y + y });
+      scheduleOnRN(onSelect);
+    })
     .onUpdate(({ translationX, translationY }) => {
       translateX.set(translationX);
       translateY.set(translationY);
