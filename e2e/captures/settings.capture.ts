@@ -1,4 +1,4 @@
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import {
   openApp,
   openMenuItem,
@@ -29,6 +29,8 @@ test('settings', async ({ page }) => {
   await page.getByText('Import this progress?').waitFor();
   await captureScreen(page, 'settings-import');
   await tapControl(page, 'Replace my progress');
+  await expect(page.getByText('Progress imported')).toBeInViewport();
+  await expect(page.getByText('Progress imported')).not.toBeInViewport();
   await importFile(page, { name: 'hours.csv', mimeType: 'text/csv', buffer: Buffer.from('a,b') });
   await captureScreen(page, 'settings-import-failed', { anchorText: 'Import progress' });
   await tapControl(page, /^About/);

@@ -1,10 +1,10 @@
 import { useWindowDimensions } from 'react-native';
-import { useServices } from '@/contexts/AppContext';
+import { useFontScale } from './useFontScale';
 
 const MIN_TALL_HEIGHT = 720;
 
 /** False when a small phone or enlarged text leaves no height for decoration. */
 export function useIsTallWindow(): boolean {
   const { height } = useWindowDimensions();
-  return height / useServices().getFontScale() >= MIN_TALL_HEIGHT;
+  return height / useFontScale() >= MIN_TALL_HEIGHT;
 }

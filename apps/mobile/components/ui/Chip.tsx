@@ -21,6 +21,11 @@ export function Chip(props: Omit<TouchableProps, 'style' | 'children'>): ReactEl
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  target: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingVertical: SPACING.xs,
+  },
   chip: { paddingVertical: SPACING.sm, paddingHorizontal: SPACING.md, borderRadius: RADIUS.full },
 });

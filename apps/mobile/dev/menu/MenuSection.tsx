@@ -24,6 +24,7 @@ export function MenuSection({ title, actions = {}, children }: MenuSectionProps)
             variant="secondary"
             size="small"
             onPress={runAction}
+            style={styles.action}
           />
         ))}
       </Row>
@@ -33,4 +34,5 @@ export function MenuSection({ title, actions = {}, children }: MenuSectionProps)
 
 const styles = StyleSheet.create({
   actions: { flexWrap: 'wrap' },
+  action: { maxWidth: '100%' },
 });

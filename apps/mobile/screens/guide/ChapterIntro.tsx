@@ -13,7 +13,7 @@ export function ChapterIntro({ chapter }: { chapter: GuideChapter }): ReactEleme
     <Column gap="lg">
       <Column gap="sm">
         <Text variant="captionStrong" color="textSecondary">
-          {`Chapter ${chapterNumber} of ${chapters.length} · ${getReadingMinutes(chapter)} min`}
+          {`Chapter ${chapterNumber} of ${chapters.length} · ${getReadingMinutes(chapter)}\u00A0min`}
         </Text>
         <Text role="heading" variant="title">
           {chapter.title}

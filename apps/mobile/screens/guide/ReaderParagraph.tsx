@@ -10,9 +10,11 @@ import { useTheme } from '@/contexts/ThemeContext';
 import type { ParagraphRange, Sentence } from '@/domain/guide';
 import { splitSpans, type TextSpan } from '@/domain/textSpans';
 import type { TextRange } from '@/domain/textRange';
+import { useFontScale } from '@/hooks/useFontScale';
 import { createParagraphGesture } from './paragraphGesture';
 import type { ReaderLayout } from './ReaderLayout';
 
+const MAX_FONT_SCALE = 2;
 /** Set on a View, because on iOS a Text does not expose its accessibility actions. */
 const ACCESSIBILITY_ACTIONS = [{ name: 'highlight', label: 'Highlight paragraph' }];
 
@@ -57,6 +59,7 @@ export const ReaderParagraph = memo(function ReaderParagraph({
   onHighlight,
 }: ReaderParagraphProps): ReactElement {
   const { MeasuredText } = useServices();
+  const fontScale = useFontScale();
   const { colors } = useTheme();
   const [selection, setSelection] = useState<TextRange | null>(null);
   const gesture = useMemo(
@@ -72,6 +75,7 @@ export const ReaderParagraph = memo(function ReaderParagraph({
       }),
     [paragraphIndex, text, sentences, layout, onTapSentence, onHighlight],
   );
+  const lineHeight = TEXT_STYLES.reader.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
   const shownHighlightRanges = selection ? [...highlightRanges, selection] : highlightRanges;
 
   return (
@@ -83,7 +87,7 @@ export const ReaderParagraph = memo(function ReaderParagraph({
       }}
     >
       {isKeyPoint && (
-        <View style={styles.bullet}>
+        <View style={[styles.bullet, { height: lineHeight }]}>
           <Icon icon={CheckCircleIcon} size={22} color="success" />
         </View>
       )}
@@ -97,7 +101,7 @@ export const ReaderParagraph = memo(function ReaderParagraph({
           style={styles.text}
         >
           <MeasuredText
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={[TEXT_STYLES.reader, { color: colors.text }]}
             onTextLayout={({ nativeEvent }) => {
               layout.setLines(paragraphIndex, nativeEvent.lines);
@@ -118,6 +122,6 @@ export const ReaderParagraph = memo(function ReaderParagraph({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },
-  bullet: { paddingTop: SPACING.xs },
+  bullet: { justifyContent: 'center' },
   text: { flex: 1 },
 });

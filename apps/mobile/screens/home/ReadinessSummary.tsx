@@ -4,19 +4,18 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { MOCK_PASS_MARK } from '@/domain/mockExam';
 import type { Readiness } from '@/domain/readiness';
-import { useIsNarrowHero } from './useIsNarrowHero';
 
-function getSummaryLines(readiness: Readiness, isNarrow: boolean): string[] {
+function getSummaryLines(readiness: Readiness): string[] {
   const { estimate, coveredTopicCount, topicRisks } = readiness;
   if (!estimate) return [`${getEvidenceText(readiness)} You need ${MOCK_PASS_MARK} to pass.`];
   return [
-    `Likely score ${getRangeText(estimate)}.${isNarrow ? '\n' : ' '}You need ${MOCK_PASS_MARK}.`,
+    `Likely score ${getRangeText(estimate)}.`,
+    `You need ${MOCK_PASS_MARK}.`,
     `${coveredTopicCount} of ${topicRisks.length} topics covered.`,
   ];
 }
 
 export function ReadinessSummary({ readiness }: { readiness: Readiness }): ReactElement {
-  const isNarrow = useIsNarrowHero();
   return (
     <Column accessible gap="none">
       {readiness.estimate && (
@@ -24,7 +23,7 @@ export function ReadinessSummary({ readiness }: { readiness: Readiness }): React
           {VERDICT_TITLES[readiness.estimate.verdict]}
         </Text>
       )}
-      {getSummaryLines(readiness, isNarrow).map((line) => (
+      {getSummaryLines(readiness).map((line) => (
         <Text key={line} variant="caption" color="onHeroSecondary">
           {line}
         </Text>

@@ -67,6 +67,12 @@ export function TopicBreakdown({ attempt }: { attempt: Attempt }): ReactElement 
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: MIN_TOUCH_SIZE },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: SPACING.xs,
+  },
   name: { flex: 1 },
 });

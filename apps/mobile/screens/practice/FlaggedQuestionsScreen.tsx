@@ -105,5 +105,5 @@ export function FlaggedQuestionsScreen({
 const styles = StyleSheet.create({
   card: { alignItems: 'flex-start', gap: SPACING.xs, paddingTop: SPACING.xs },
   topicRow: { alignSelf: 'stretch', marginRight: -SPACING.md },
-  badge: { flex: 1 },
+  badge: { flex: 1, paddingVertical: SPACING.sm },
 });

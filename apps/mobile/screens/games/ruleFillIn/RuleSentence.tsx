@@ -14,6 +14,7 @@ import {
   type RuleToken,
 } from '@/domain/games/ruleFillIn';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { TopicEmblem } from '../round/TopicEmblem';
 import { RuleBlank } from './RuleBlank';
@@ -28,6 +29,7 @@ interface RuleSentenceProps {
 /** Words are separate views, so screen readers get the whole sentence from the heading. */
 export function RuleSentence({ rule, round, onClearBlank }: RuleSentenceProps): ReactElement {
   const wordVariant = useIsTallWindow() ? 'question' : 'heading';
+  const isCompact = useIsCompact();
   const tileTexts = getTileTexts(rule);
   const blankTexts = round.blankTiles.map((tile) => (tile === null ? undefined : tileTexts[tile]));
   const spokenSentence = fillRuleText(
@@ -63,7 +65,7 @@ export function RuleSentence({ rule, round, onClearBlank }: RuleSentenceProps): 
       <View accessible role="heading" aria-label={spokenSentence}>
         <TopicEmblem gameId="ruleFillIn" topicId={rule.topicId} />
       </View>
-      <Row gap="none" style={styles.sentence}>
+      <Row gap="none" style={[styles.sentence, isCompact && styles.largeTextSentence]}>
         {splitRuleText(rule.text).map((tokens, groupIndex) => (
           <Row key={groupIndex} gap="none" style={styles.group}>
             {tokens.map(renderToken)}
@@ -77,5 +79,6 @@ export function RuleSentence({ rule, round, onClearBlank }: RuleSentenceProps): 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, borderRadius: RADIUS.lg },
   sentence: { flexWrap: 'wrap', justifyContent: 'center', columnGap: 6, rowGap: SPACING.xs },
+  largeTextSentence: { columnGap: 10 },
   group: { maxWidth: '100%' },
 });
