@@ -24,7 +24,7 @@ import { KitTile } from './KitTile';
 
 function getFeedback(round: PpeRound, translate: TranslateFunction): FeedbackProps {
   const entry = round.sortedEntries.at(-1);
-  if (!entry) return { tone: 'primary', title: 'Tap an item, then a box, or drag it' };
+  if (!entry) return { tone: 'primary', title: 'Tap an item, then a box' };
   const { isWorn, reason } = translate(entry.placement);
   const answer = `${translate(entry.item).name}: ${getBoxTitle(isWorn).toLowerCase()}`;
   return round.missedEntries.includes(entry)
