@@ -1,10 +1,9 @@
-import { useWindowDimensions } from 'react-native';
-import { useFontScale } from './useFontScale';
+import { useWindowMetrics } from './useWindowMetrics';
 
 const MIN_ROW_LAYOUT_WIDTH = 280;
 
 /** True when enlarged text leaves too little width for side-by-side layouts. */
 export function useIsCompact(): boolean {
-  const { width } = useWindowDimensions();
-  return width / useFontScale() < MIN_ROW_LAYOUT_WIDTH;
+  const { width, fontScale } = useWindowMetrics();
+  return width / fontScale < MIN_ROW_LAYOUT_WIDTH;
 }

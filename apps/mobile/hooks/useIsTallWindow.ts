@@ -1,10 +1,9 @@
-import { useWindowDimensions } from 'react-native';
-import { useFontScale } from './useFontScale';
+import { useWindowMetrics } from './useWindowMetrics';
 
 const MIN_TALL_HEIGHT = 720;
 
 /** False when a small phone or enlarged text leaves no height for decoration. */
 export function useIsTallWindow(): boolean {
-  const { height } = useWindowDimensions();
-  return height / useFontScale() >= MIN_TALL_HEIGHT;
+  const { height, fontScale } = useWindowMetrics();
+  return height / fontScale >= MIN_TALL_HEIGHT;
 }

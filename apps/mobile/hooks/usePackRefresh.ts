@@ -1,11 +1,11 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useServices, useStores } from '@/contexts/AppContext';
-import { MINUTE_MS } from '@/domain/time';
+import { HOUR_MS } from '@/domain/time';
 
 type RouteName = keyof ReactNavigation.RootParamList;
 
-const REFRESH_INTERVAL_MS = 60 * MINUTE_MS;
+const REFRESH_INTERVAL_MS = HOUR_MS;
 
 /** Screens whose content must not change while they are in the stack. */
 const STUDY_ROUTE_NAMES: string[] = [

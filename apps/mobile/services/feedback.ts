@@ -8,7 +8,7 @@ export type ToastType = 'success' | 'error' | 'info';
 function ignoreRejection(): void {}
 
 export function playTapHaptic(): void {
-  // On Android, `selectionAsync` runs the vibrator for 50 ms and ignores the touch feedback setting.
+  // On Android, `selectionAsync` runs the vibrator for 50 ms, which is too long for a tap.
   const playback =
     Platform.OS === 'android'
       ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Clock_Tick)

@@ -9,6 +9,7 @@ import { getRecordKey, historyRecordSchema, SUMMARY_KEY } from './historyKeys';
 import { PORTABLE_KEYS } from './portableKeys';
 import { STORAGE_FORMAT_VERSION, timestampSchema } from './serialization';
 import type { StorageEntry } from './storageKey';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 export const MAX_PROGRESS_FILE_MEGABYTES = 25;
 const FILE_TYPE = 'hardhat-ready-progress';
@@ -52,7 +53,7 @@ async function createPreview(json: unknown): Promise<ImportPreview> {
   let summary = EMPTY_SUMMARY;
   for (const [index, unparsedRecord] of records.entries()) {
     // A year of history takes seconds, so the loop yields to keep the screen responsive.
-    if ((index + 1) % RECORDS_PER_TASK === 0) await new Promise((resolve) => setTimeout(resolve));
+    if ((index + 1) % RECORDS_PER_TASK === 0) await yieldToEventLoop();
     const record = historyRecordSchema.parse(unparsedRecord);
     summary = applyRecord(summary, record);
     entries.push({ key: getRecordKey(summary.lastSequenceNumber), value: record });

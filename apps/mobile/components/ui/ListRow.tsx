@@ -53,9 +53,7 @@ export function ListRow({
         <IconTile icon={icon} tone={isLocked ? 'neutral' : tone} />
       )}
       <Column gap="sm" isFlexible>
-        <Column gap="none">
-          <TitleBlock title={title} subtitle={subtitle} />
-        </Column>
+        <TitleBlock title={title} subtitle={subtitle} />
         {children}
         {isCompact && accessory && <Column style={styles.stackedAccessory}>{accessory}</Column>}
       </Column>

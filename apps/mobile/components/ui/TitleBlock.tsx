@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
+import { Column } from './Stack';
 import { Text } from './Text';
 
 /** The longest word of a topic name fits in a row at 320 pt up to this scale. */
 const MAX_FONT_SCALE = 1.6;
 
-/** A row's title and subtitle. The parent stacks them. */
-export function TitleBlock({
-  title,
-  subtitle,
-}: {
+interface TitleBlockProps {
   title: string;
   subtitle?: string;
-}): ReactElement {
+  isFlexible?: boolean;
+}
+
+export function TitleBlock({ title, subtitle, isFlexible }: TitleBlockProps): ReactElement {
   return (
-    <>
+    <Column gap="none" isFlexible={isFlexible}>
       <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {title}
       </Text>
@@ -22,6 +22,6 @@ export function TitleBlock({
           {subtitle}
         </Text>
       )}
-    </>
+    </Column>
   );
 }

@@ -110,6 +110,10 @@ function addMistake(round: HazardSpotRound, changes: Partial<SceneSearch>): Haza
   return mistakeCount === MAX_MISTAKES_PER_SCENE ? revealHazards(nextRound) : nextRound;
 }
 
+export function countSceneLives({ mistakeCount }: SceneSearch): number {
+  return MAX_MISTAKES_PER_SCENE - mistakeCount;
+}
+
 function getDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }

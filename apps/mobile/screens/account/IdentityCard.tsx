@@ -4,7 +4,6 @@ import CheckCircleIcon from 'react-native-heroicons/outline/CheckCircleIcon';
 import UserIcon from 'react-native-heroicons/outline/UserIcon';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
-import { Column } from '@/components/ui/Stack';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { SPACING } from '@/constants/theme';
 import { useIsCompact } from '@/hooks/useIsCompact';
@@ -19,12 +18,11 @@ export function IdentityCard({ signedOutText }: { signedOutText: string }): Reac
       {!isCompact && (
         <IconTile icon={email ? CheckCircleIcon : UserIcon} tone={email ? 'success' : 'primary'} />
       )}
-      <Column gap="none" isFlexible>
-        <TitleBlock
-          title={email ? 'Signed in' : 'Not signed in'}
-          subtitle={email ?? signedOutText}
-        />
-      </Column>
+      <TitleBlock
+        title={email ? 'Signed in' : 'Not signed in'}
+        subtitle={email ?? signedOutText}
+        isFlexible
+      />
     </Card>
   );
 }

@@ -10,7 +10,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import type { ParagraphRange, Sentence } from '@/domain/guide';
 import { splitSpans, type TextSpan } from '@/domain/textSpans';
 import type { TextRange } from '@/domain/textRange';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useWindowMetrics } from '@/hooks/useWindowMetrics';
 import { createParagraphGesture } from './paragraphGesture';
 import type { ReaderLayout } from './ReaderLayout';
 
@@ -59,7 +59,7 @@ export const ReaderParagraph = memo(function ReaderParagraph({
   onHighlight,
 }: ReaderParagraphProps): ReactElement {
   const { MeasuredText } = useServices();
-  const fontScale = useFontScale();
+  const { fontScale } = useWindowMetrics();
   const { colors } = useTheme();
   const [selection, setSelection] = useState<TextRange | null>(null);
   const gesture = useMemo(

@@ -5,7 +5,6 @@ import LockClosedIcon from 'react-native-heroicons/solid/LockClosedIcon';
 import { getTopicIcon } from '@/components/topicIcons';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
-import { Column } from '@/components/ui/Stack';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
@@ -32,9 +31,7 @@ export function LostMarksRow({ risk }: { risk: TopicRisk }): ReactElement {
       {!isCompact && (
         <IconTile icon={getTopicIcon(topic.id)} tone={isLocked ? 'neutral' : 'primary'} size={40} />
       )}
-      <Column gap="none" isFlexible>
-        <TitleBlock title={topic.name} subtitle={marksText} />
-      </Column>
+      <TitleBlock title={topic.name} subtitle={marksText} isFlexible />
       <Icon icon={isLocked ? LockClosedIcon : ChevronRightIcon} size={20} color="textSecondary" />
     </Touchable>
   );

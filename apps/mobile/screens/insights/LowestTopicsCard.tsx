@@ -6,7 +6,7 @@ import { getTopicIcon } from '@/components/topicIcons';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { SPACING } from '@/constants/theme';
@@ -32,12 +32,11 @@ function LowestTopicRow({ topic, accuracy, isWeak }: TopicAccuracy): ReactElemen
         {!isCompact && (
           <IconTile icon={getTopicIcon(topic.id)} tone={isWeak ? 'warning' : 'primary'} size={40} />
         )}
-        <Column gap="none" isFlexible>
-          <TitleBlock
-            title={topic.name}
-            subtitle={`${formatPercent(accuracy)} ${isWeak ? '· Weak area' : 'correct'}`}
-          />
-        </Column>
+        <TitleBlock
+          title={topic.name}
+          subtitle={`${formatPercent(accuracy)} ${isWeak ? '· Weak area' : 'correct'}`}
+          isFlexible
+        />
       </Row>
       <Button
         title="Practise"

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { RadioCard } from '@/components/ui/RadioCard';
-import { Column } from '@/components/ui/Stack';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { useStoreState } from '@/hooks/useStoreState';
 
@@ -30,9 +29,7 @@ export function LanguageCard({
           isSelected={isSelected}
           onSelect={() => selectLanguage(code)}
         >
-          <Column gap="none" isFlexible>
-            <TitleBlock title={name} subtitle={description} />
-          </Column>
+          <TitleBlock title={name} subtitle={description} isFlexible />
         </RadioCard>
       </View>
       {children}

@@ -1,11 +1,11 @@
 import { summarizeChapter, summarizeQuestion, type Pack } from '@hardhat-ready/content';
 import type { PackId } from '@/domain/packs';
 import { splitIntoShards } from '@/domain/packShards';
+import { yieldToEventLoop } from '@/storage/yieldToEventLoop';
 import type { FileStore } from './FileStore';
 import { runFileWrite, throwIfAborted } from './PackError';
 import { getPackName, getShardFileName, INDEX_FILE_NAME } from './packFiles';
 import type { PackIndex } from './readPack';
-import { yieldToEventLoop } from './yieldToEventLoop';
 
 function getItems(pack: Pack): { id: string }[] {
   if (pack.kind === 'translation') return pack.items;

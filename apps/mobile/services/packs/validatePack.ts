@@ -2,8 +2,8 @@ import type { Pack } from '@hardhat-ready/content';
 import { findPackFaults, type PackBaseline } from '@hardhat-ready/content/pack-rules';
 import { z, type ZodType } from 'zod';
 import type { PackId } from '@/domain/packs';
+import { yieldToEventLoop } from '@/storage/yieldToEventLoop';
 import { PackError } from './PackError';
-import { yieldToEventLoop } from './yieldToEventLoop';
 
 const BATCH_SIZE = 50;
 

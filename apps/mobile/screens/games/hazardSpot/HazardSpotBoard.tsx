@@ -5,6 +5,7 @@ import { Screen } from '@/components/ui/Screen';
 import { formatCount } from '@/domain/format';
 import {
   chooseAdvice,
+  countSceneLives,
   getCurrentSearch,
   getHiddenHazards,
   MAX_MISTAKES_PER_SCENE,
@@ -40,7 +41,7 @@ function getFeedback(round: HazardSpotRound, translate: TranslateFunction): Feed
     };
   }
   if (wrongTaps.length > 0) {
-    const lifeCount = MAX_MISTAKES_PER_SCENE - search.mistakeCount;
+    const lifeCount = countSceneLives(search);
     const text = `${lifeCount} ${lifeCount === 1 ? 'life' : 'lives'} left`;
     return { tone: 'error', title: 'No hazard there', text };
   }
@@ -51,7 +52,7 @@ function getFeedback(round: HazardSpotRound, translate: TranslateFunction): Feed
 export function HazardSpotBoard({ round, updateRound }: BoardProps<HazardSpotRound>): ReactElement {
   const translate = useTranslate();
   const search = getCurrentSearch(round);
-  const { scene, hazards, foundHazards, mistakeCount } = search;
+  const { scene, hazards, foundHazards } = search;
   const [nextHazard] = getHiddenHazards(search);
   const isSceneOver = !nextHazard;
   const prompt =
@@ -63,10 +64,7 @@ export function HazardSpotBoard({ round, updateRound }: BoardProps<HazardSpotRou
       gameId="hazardSpot"
       text={`${translate(scene).title} · ${foundHazards.length}/${hazards.length}`}
     >
-      <LifeRow
-        lifeCount={MAX_MISTAKES_PER_SCENE - mistakeCount}
-        maxCount={MAX_MISTAKES_PER_SCENE}
-      />
+      <LifeRow lifeCount={countSceneLives(search)} maxCount={MAX_MISTAKES_PER_SCENE} />
     </StatusStrip>
   );
   const footer = (
