@@ -1,10 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_DURATION_MS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { announceText } from '@/services/feedback';
 import { DismissButton } from './DismissButton';
 import { Overlay, type OverlayProps } from './Overlay';
 import { Column, Row } from './Stack';
@@ -31,9 +31,15 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const previousTitleRef = useRef(title);
+
   // Opening a modal moves screen-reader focus to its title, but a later step does not.
-  const [firstTitle] = useState(title);
-  useAnnouncement(title === firstTitle ? null : `${title} ${message ?? ''}`);
+  useEffect(() => {
+    if (title === previousTitleRef.current) return;
+    previousTitleRef.current = title;
+    announceText(`${title} ${message ?? ''}`);
+  }, [title, message]);
+
   const sheetStyle = { backgroundColor: colors.surface, paddingBottom: insets.bottom + SPACING.md };
   return (
     <Overlay

@@ -1,5 +1,6 @@
 import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { startGame } from '../support/gameActions';
 import { createPackDevice } from '../support/packs';
 import { advanceTime, mountApp, pressControl, renderApp } from '../support/renderApp';
 import { chooseAnswer, getShownQuestion, startMock, startPractice } from '../support/screenActions';
@@ -69,4 +70,24 @@ test('a dismissed toast is hidden', async () => {
   await advanceTime(10_000);
 
   expect(isHiddenFromAccessibility(toast)).toBe(true);
+});
+
+test('a return to the first step of a sheet is announced', async () => {
+  await renderApp();
+  await startMock();
+  await pressControl(/^All questions/);
+  await pressControl('Submit exam');
+
+  await pressControl('Check my answers');
+
+  expect(getLastAnnouncement()).toMatch(/^All questions/);
+});
+
+test('a game announces the right answer directly after its lead-in', async () => {
+  await renderApp();
+  await startGame('Quick Fire');
+
+  await advanceTime(23_000);
+
+  expect(getLastAnnouncement()).toMatch(/^Out of time\. The answer is: \S/);
 });

@@ -36,7 +36,8 @@ export function Feedback({
   prompt,
 }: FeedbackProps): ReactElement {
   const { height } = useWindowDimensions();
-  const announcement = [title, answer, text, prompt].filter(Boolean).join('. ');
+  const verdict = answer ? `${title} ${answer}` : title;
+  const announcement = [verdict, text, prompt].filter(Boolean).join('. ');
   useAnnouncement(announcement);
   return (
     <ScrollView
